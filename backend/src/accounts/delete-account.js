@@ -1,0 +1,36 @@
+import { getSignInCodeRef } from "../auth/sign-in-codes.js";
+import { getPresenceRef, getUserRef, getVehicleRef, runTransaction } from "../database.js";
+import { createError } from "../errors.js";
+import { readUnfinishedJobIds } from "../jobs/job-records.js";
+import { eraseUserData } from "./erase-user-data.js";
+
+/** Job creation and assignment read the user document too, so neither can overlap with this. */
+function markUserDeleted(adapters, userId) {
+  return runTransaction(adapters, async (context) => {
+    const { firestore, transaction, now } = context;
+    const userRef = getUserRef(firestore, userId);
+    const user = (await transaction.get(userRef)).data();
+    if (!user || user.deletedAt) return;
+
+    const jobId = user.activeJobId ?? (await readUnfinishedJobIds(context, userId))[0];
+    if (jobId) {
+      throw createError("active_job", `user ${userId} has unfinished job ${jobId}`, { jobId });
+    }
+
+    transaction.update(userRef, {
+      name: null,
+      phone: null,
+      email: null,
+      deletedAt: now,
+      isErasurePending: true
+    });
+    transaction.delete(getPresenceRef(firestore, userId));
+    transaction.delete(getVehicleRef(firestore, userId));
+    if (user.email) transaction.delete(getSignInCodeRef(adapters, user.email));
+  });
+}
+
+export async function deleteAccount(adapters, caller) {
+  await markUserDeleted(adapters, caller.id);
+  await eraseUserData(adapters, caller.id);
+}

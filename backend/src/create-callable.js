@@ -1,0 +1,46 @@
+import { HttpsError, onCall } from "firebase-functions/https";
+
+import { requireProfile } from "./accounts/profile.js";
+import { getUserRef } from "./database.js";
+import { createError } from "./errors.js";
+
+export const PUBLIC_ACCESS = "public";
+/** Any signed-in user, with or without a profile. */
+export const SIGNED_IN_ACCESS = "signedIn";
+
+const REASON_CODE_PATTERN = /^[a-z]+(_[a-z]+)+$/;
+
+function parseInput(schema, data) {
+  const result = schema.safeParse(data);
+  if (result.success) return result.data;
+
+  const [issue] = result.error.issues;
+  const reason = REASON_CODE_PATTERN.test(issue.message) ? issue.message : "invalid_input";
+  const argumentName = ["data", ...issue.path].join(".");
+  // zod's own message is left out because it can repeat an input of any size.
+  throw new HttpsError("invalid-argument", `${argumentName} is invalid: ${issue.code}`, { reason });
+}
+
+async function authorizeCaller({ firestore }, access, request) {
+  if (access === PUBLIC_ACCESS) return { ipAddress: request.rawRequest?.ip };
+  if (!request.auth) throw createError("unauthenticated", "the request has no valid ID token");
+  if (access === SIGNED_IN_ACCESS) return { id: request.auth.uid };
+
+  const caller = requireProfile(await getUserRef(firestore, request.auth.uid).get());
+  if (!access.includes(caller.role)) {
+    throw createError("forbidden", `caller has role ${caller.role}, expected ${access.join("|")}`);
+  }
+  return caller;
+}
+
+/**
+ * Returns a Cloud Function that calls `handler(adapters, caller, input)` once the input matches
+ * `schema` and the caller has `access`. If `access` is a list of roles, `caller` is the profile.
+ */
+export function createCallable(adapters, { access, schema, handler }, options) {
+  return onCall(options, async (request) => {
+    const input = parseInput(schema, request.data);
+    const caller = await authorizeCaller(adapters, access, request);
+    return (await handler(adapters, caller, input)) ?? {};
+  });
+}

@@ -1,0 +1,80 @@
+import { Timestamp } from "firebase-admin/firestore";
+
+import { deleteMessages } from "../chat/delete-messages.js";
+import { getJobRef, runTransaction } from "../database.js";
+import { isFinishedStatus } from "../domain/job-status.js";
+import { SEARCH_TIMEOUT_MS } from "../domain/limits.js";
+import { getRetryDeadlineMs } from "../domain/search-deadlines.js";
+import { readJob } from "../jobs/job-records.js";
+import { assignDriver, endJob, startSearch } from "../jobs/job-transitions.js";
+import { closeOfferWindow, OFFER_OUTCOMES, readPendingJobOffers } from "../jobs/offers.js";
+import { readAvailableDriver } from "./driver-availability.js";
+import { findNearestDriver } from "./nearby-drivers.js";
+
+const getOfferOutcome = () => OFFER_OUTCOMES.windowClosed;
+const hasTimedOut = (startedAt, nowMs) => nowMs - startedAt.toMillis() >= SEARCH_TIMEOUT_MS;
+
+/** Runs `operation(context, job)` in a transaction, unless the deadline of `dueJob` has changed. */
+function runIfStillDue(adapters, dueJob, operation) {
+  return runTransaction(adapters, async (context) => {
+    const job = await readJob(context, dueJob.id);
+    return job.nextDeadlineAt?.isEqual(dueJob.nextDeadlineAt) ? operation(context, job) : null;
+  });
+}
+
+async function startScheduledSearch(context, job) {
+  // After an outage, a truck must not be sent long after the time that the customer chose.
+  if (hasTimedOut(job.scheduledAt, context.now.toMillis())) await endJob(context, job, "expired");
+  else startSearch(context, job);
+}
+
+async function scheduleRetry(context, job) {
+  const { firestore, transaction, now } = context;
+  closeOfferWindow(context, job.id, await readPendingJobOffers(context, job.id), getOfferOutcome);
+  const deadlineMs = getRetryDeadlineMs(job.searchStartedAt.toMillis(), now.toMillis());
+  transaction.update(getJobRef(firestore, job.id), {
+    nextDeadlineAt: Timestamp.fromMillis(deadlineMs)
+  });
+}
+
+async function assignIfAvailable(context, job, driverId) {
+  const driver = await readAvailableDriver(context, driverId, job);
+  if (driver) {
+    const assignment = { agreedPrice: job.estMid, isAutoAssigned: true, getOfferOutcome };
+    await assignDriver(context, job, driver, assignment);
+  }
+  return { isDriverUnavailable: !driver };
+}
+
+async function continueSearch(adapters, dueJob, unavailableDriverIds = []) {
+  if (hasTimedOut(dueJob.searchStartedAt, adapters.clock.getTimeMs())) {
+    await runIfStillDue(adapters, dueJob, (context, job) => endJob(context, job, "expired"));
+    return;
+  }
+  const nearestDriver = await findNearestDriver(adapters, dueJob, unavailableDriverIds);
+  if (!nearestDriver) {
+    await runIfStillDue(adapters, dueJob, scheduleRetry);
+    return;
+  }
+  const { driverId } = nearestDriver;
+  const result = await runIfStillDue(adapters, dueJob, (context, job) =>
+    assignIfAvailable(context, job, driverId)
+  );
+  // Another job took the driver after the search. The next nearest need not wait for a retry.
+  if (result?.isDriverUnavailable) {
+    await continueSearch(adapters, dueJob, [...unavailableDriverIds, driverId]);
+  }
+}
+
+/** The deadline is cleared last, so that the next run repeats an interrupted purge. */
+async function purgeChat({ firestore }, jobId) {
+  await deleteMessages(firestore, jobId);
+  await getJobRef(firestore, jobId).update({ nextDeadlineAt: null });
+}
+
+/** Does what the `nextDeadlineAt` of `job` stands for in its status. */
+export async function processJobDeadline(adapters, job) {
+  if (job.status === "scheduled") await runIfStillDue(adapters, job, startScheduledSearch);
+  else if (job.status === "searching") await continueSearch(adapters, job);
+  else if (isFinishedStatus(job.status)) await purgeChat(adapters, job.id);
+}

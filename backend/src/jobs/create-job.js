@@ -1,0 +1,104 @@
+import { Timestamp } from "firebase-admin/firestore";
+
+import { readProfile } from "../accounts/profile.js";
+import { addDuration, getJobRef, runTransaction } from "../database.js";
+import { getDropPoint, getPickupPoint } from "../domain/geometry.js";
+import { MAX_UNFINISHED_JOBS, MIN_TRIP_DISTANCE_KM, SCHEDULE_LEAD_MS } from "../domain/limits.js";
+import { calculateEstimate, INITIAL_PRICING } from "../domain/pricing.js";
+import { getFallbackRoute, isTripTooShort } from "../domain/route.js";
+import { getScheduleError } from "../domain/schedule.js";
+import { createError } from "../errors.js";
+import { findRoute } from "../routing/get-route.js";
+import { getPartyDetails, readUnfinishedJobIds } from "./job-records.js";
+import { openOfferWindow } from "./offers.js";
+
+const INITIAL_JOB_FIELDS = {
+  driverId: null,
+  driver: null,
+  agreedPrice: null,
+  isAutoAssigned: false,
+  cancelReason: null,
+  cancelNote: null,
+  ratedBy: [],
+  assignedAt: null,
+  completedAt: null,
+  endedAt: null
+};
+
+/** Returns whether this customer has already created the job. Throws if another one has. */
+function isRepeatedRequest(jobSnapshot, customerId) {
+  if (jobSnapshot.exists && jobSnapshot.get("customerId") !== customerId) {
+    throw createError("forbidden", `jobId ${jobSnapshot.id} belongs to another customer`);
+  }
+  return jobSnapshot.exists;
+}
+
+function validateRequest(request, nowMs) {
+  if (isTripTooShort(getPickupPoint(request), getDropPoint(request))) {
+    throw createError("trip_too_short", `drop is within ${MIN_TRIP_DISTANCE_KM} km of pickup`);
+  }
+  const reason = request.scheduledAt && getScheduleError(Date.parse(request.scheduledAt), nowMs);
+  if (reason) throw createError(reason, `scheduledAt ${request.scheduledAt} is out of range`);
+}
+
+async function estimateRequest(adapters, userId, request) {
+  const origin = getPickupPoint(request);
+  const destination = getDropPoint(request);
+  const [roadRoute, pricingSnapshot] = await Promise.all([
+    findRoute(adapters, { limitName: "createJob", userId, origin, destination }),
+    adapters.firestore.doc(`pricingConfig/${request.service}`).get()
+  ]);
+  const route = roadRoute
+    ? { ...roadRoute, isApproximate: false }
+    : getFallbackRoute(origin, destination);
+  const pricing = pricingSnapshot.data() ?? INITIAL_PRICING[request.service];
+  return { ...route, ...calculateEstimate(pricing, request.details, route.distanceKm) };
+}
+
+async function insertJob(context, jobRef, fields) {
+  const { transaction, now } = context;
+  const { customerId, scheduledAt } = fields;
+  const [customer, jobSnapshot, unfinishedJobIds] = await Promise.all([
+    readProfile(context, customerId),
+    transaction.get(jobRef),
+    readUnfinishedJobIds(context, customerId)
+  ]);
+  if (isRepeatedRequest(jobSnapshot, customerId)) return;
+  if (unfinishedJobIds.length >= MAX_UNFINISHED_JOBS) {
+    throw createError("too_many_jobs", `caller has ${MAX_UNFINISHED_JOBS} unfinished jobs`);
+  }
+
+  const searchStartsAt = scheduledAt ? addDuration(scheduledAt, -SCHEDULE_LEAD_MS) : now;
+  const isScheduled = searchStartsAt > now;
+  const status = isScheduled ? "scheduled" : "searching";
+  const searchFields = isScheduled
+    ? { searchStartedAt: null, nextDeadlineAt: searchStartsAt }
+    : openOfferWindow(context, { id: jobRef.id, ...fields });
+  transaction.create(jobRef, {
+    ...INITIAL_JOB_FIELDS,
+    ...fields,
+    ...searchFields,
+    customer: { ...getPartyDetails(customer), phone: null },
+    status,
+    statusHistory: [{ status, at: now }],
+    createdAt: now
+  });
+}
+
+export async function createJob(adapters, caller, { jobId, expectedPrice, ...request }) {
+  // A repeat must succeed even if the prices or the time have changed since the first call.
+  const jobRef = getJobRef(adapters.firestore, jobId);
+  if (isRepeatedRequest(await jobRef.get(), caller.id)) return { jobId };
+
+  validateRequest(request, adapters.clock.getTimeMs());
+  const estimate = await estimateRequest(adapters, caller.id, request);
+  if (estimate.estMid !== expectedPrice) {
+    const message = `estMid ${estimate.estMid} differs from expectedPrice ${expectedPrice}`;
+    throw createError("price_changed", message, { estimate });
+  }
+
+  const scheduledAt = request.scheduledAt && Timestamp.fromDate(new Date(request.scheduledAt));
+  const fields = { ...request, ...estimate, customerId: caller.id, scheduledAt };
+  await runTransaction(adapters, (context) => insertJob(context, jobRef, fields));
+  return { jobId };
+}

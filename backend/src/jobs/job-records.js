@@ -1,0 +1,43 @@
+import { getJobRef, toRecord } from "../database.js";
+import { roundToDecimals } from "../domain/geometry.js";
+import { UNFINISHED_STATUSES } from "../domain/job-status.js";
+import { createError } from "../errors.js";
+
+const COORDINATE_FIELDS = ["pickupLat", "pickupLng", "dropLat", "dropLng"];
+
+export async function readJob({ firestore, transaction }, jobId) {
+  const job = toRecord(await transaction.get(getJobRef(firestore, jobId)));
+  if (!job) throw createError("job_not_found", `no job has id ${jobId}`);
+  return job;
+}
+
+export async function readUnfinishedJobIds({ firestore, transaction }, customerId) {
+  const query = firestore
+    .collection("jobs")
+    .where("customerId", "==", customerId)
+    .where("status", "in", UNFINISHED_STATUSES);
+  return (await transaction.get(query.select())).docs.map((snapshot) => snapshot.id);
+}
+
+/** Returns "customer" or "driver", or throws if `userId` is not a party to `job`. */
+export function requirePartyRole(job, userId) {
+  if (job.customerId === userId) return "customer";
+  if (job.driverId === userId) return "driver";
+  throw createError("forbidden", `user ${userId} is not a party to job ${job.id}`);
+}
+
+/** Returns the error for an `action` that the status of `job` does not allow. */
+export function createStatusError(reason, job, action) {
+  return createError(reason, `job ${job.id} has status ${job.status}, which forbids ${action}`);
+}
+
+/** Returns the fields of a user that the other party to a job sees. */
+export function getPartyDetails({ name, phone, ratingAvg, ratingCount }) {
+  return { name, phone, ratingAvg, ratingCount };
+}
+
+export function roundCoordinates(job, decimalCount) {
+  return Object.fromEntries(
+    COORDINATE_FIELDS.map((field) => [field, roundToDecimals(job[field], decimalCount)])
+  );
+}

@@ -1,0 +1,88 @@
+import { readProfile } from "../accounts/profile.js";
+import { addDuration, getJobRef, getPresenceRef, getUserRef } from "../database.js";
+import { CHAT_RETENTION_MS } from "../domain/limits.js";
+import { getPartyDetails } from "./job-records.js";
+import {
+  closeOfferWindow,
+  OFFER_OUTCOMES,
+  openOfferWindow,
+  readPendingDriverOffers,
+  readPendingJobOffers
+} from "./offers.js";
+
+// Every status change is written here, with all that must change with it.
+// Firestore refuses a read after a write, so callers finish their own reads first.
+
+export function setJobStatus({ firestore, transaction, now }, job, status, fields = {}) {
+  transaction.update(getJobRef(firestore, job.id), {
+    ...fields,
+    status,
+    statusHistory: [...job.statusHistory, { status, at: now }]
+  });
+}
+
+/** Links the driver to `job`, which lets its customer read the presence. Null unlinks. */
+function setActiveJob({ firestore, transaction }, driverId, job) {
+  transaction.update(getUserRef(firestore, driverId), { activeJobId: job?.id ?? null });
+  transaction.set(
+    getPresenceRef(firestore, driverId),
+    { activeCustomerId: job?.customerId ?? null },
+    { merge: true }
+  );
+}
+
+export function startSearch(context, job) {
+  setJobStatus(context, job, "searching", openOfferWindow(context, job));
+}
+
+/**
+ * Assigns `job` to `driver`, a result of `readAvailableDriver`, and releases any previous driver.
+ * `getOfferOutcome(driverId)` ends each pending offer on the job.
+ */
+export async function assignDriver(context, job, driver, assignment) {
+  const { agreedPrice, isAutoAssigned, getOfferOutcome } = assignment;
+  const [customer, jobOffers, driverOffers] = await Promise.all([
+    readProfile(context, job.customerId),
+    readPendingJobOffers(context, job.id),
+    readPendingDriverOffers(context, driver.id)
+  ]);
+
+  closeOfferWindow(context, job.id, jobOffers, getOfferOutcome);
+  driverOffers
+    .filter((offer) => offer.get("jobId") !== job.id)
+    .forEach((offer) => context.transaction.update(offer.ref, OFFER_OUTCOMES.driverBusy));
+
+  if (job.driverId) setActiveJob(context, job.driverId, null);
+  setActiveJob(context, driver.id, job);
+  const { plate, capacity } = driver.vehicle;
+  setJobStatus(context, job, "assigned", {
+    driverId: driver.id,
+    driver: { ...getPartyDetails(driver), plate, capacity },
+    customer: getPartyDetails(customer),
+    agreedPrice,
+    isAutoAssigned,
+    assignedAt: context.now,
+    nextDeadlineAt: null
+  });
+}
+
+/** Ends `job` with a finished `status`. If it had a chat, the next deadline is its purge. */
+export async function endJob(context, job, status, fields = {}) {
+  if (job.status === "searching") {
+    const { jobCancelled, windowClosed } = OFFER_OUTCOMES;
+    const outcome = status === "cancelled" ? jobCancelled : windowClosed;
+    closeOfferWindow(context, job.id, await readPendingJobOffers(context, job.id), () => outcome);
+  }
+  if (!job.driverId) {
+    setJobStatus(context, job, status, { ...fields, endedAt: context.now, nextDeadlineAt: null });
+    return;
+  }
+  setActiveJob(context, job.driverId, null);
+  setJobStatus(context, job, status, {
+    ...fields,
+    "customer.phone": null,
+    "driver.phone": null,
+    endedAt: context.now,
+    nextDeadlineAt: addDuration(context.now, CHAT_RETENTION_MS)
+  });
+}

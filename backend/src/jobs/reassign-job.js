@@ -1,0 +1,29 @@
+import { getMessagesRef, runTransaction } from "../database.js";
+import { requireAvailableDriver } from "../dispatch/driver-availability.js";
+import { canReassignJob } from "../domain/job-status.js";
+import { createStatusError, readJob } from "./job-records.js";
+import { assignDriver } from "./job-transitions.js";
+import { OFFER_OUTCOMES } from "./offers.js";
+
+export function reassignJob(adapters, _caller, { jobId, driverId }) {
+  return runTransaction(adapters, async (context) => {
+    const { firestore, transaction } = context;
+    const job = await readJob(context, jobId);
+    if (!canReassignJob(job.status)) {
+      throw createStatusError("reassign_not_allowed", job, "reassignment");
+    }
+    if (job.driverId === driverId) return;
+
+    const driver = await requireAvailableDriver(context, driverId, job);
+    const messages = await transaction.get(getMessagesRef(firestore, jobId).select());
+    await assignDriver(context, job, driver, {
+      agreedPrice: job.agreedPrice ?? job.estMid,
+      isAutoAssigned: false,
+      // The new driver's own offer is not accepted: the customer never agreed to its price.
+      getOfferOutcome: (offerDriverId) =>
+        offerDriverId === driverId ? OFFER_OUTCOMES.windowClosed : OFFER_OUTCOMES.otherDriverChosen
+    });
+    // In the same transaction, so that the new driver can never read the previous conversation.
+    messages.forEach((message) => transaction.delete(message.ref));
+  });
+}
