@@ -1,0 +1,13 @@
+/** Every value that is specific to the service area, the West Bank. */
+export const SERVICE_AREA = {
+  currencySymbol: "₪",
+  countryCode: "PS",
+  center: { lat: 31.9038, lng: 35.2034 },
+  bounds: { minLat: 31.33, maxLat: 32.56, minLng: 34.87, maxLng: 35.58 },
+  /** First day of the week as a date-fns index: Saturday. */
+  weekStartsOn: 6,
+  emergencyNumbers: { police: "100", ambulance: "101", civilDefense: "102" },
+  functionsRegion: "europe-west1"
+};
+
+export const LANGUAGES = ["ar", "en"];

@@ -1,0 +1,7 @@
+require("react-native-gesture-handler/jestSetup");
+require("react-native-reanimated").setUpTests();
+
+jest.mock("@react-native-async-storage/async-storage", () =>
+  require("@react-native-async-storage/async-storage/jest/async-storage-mock")
+);
+jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));

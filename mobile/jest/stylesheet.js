@@ -1,0 +1,2 @@
+// Metro compiles the Tailwind stylesheet. Jest loads this empty module for it.
+module.exports = {};
