@@ -172,7 +172,7 @@ service cloud.firestore {
       }
 
       function isValidPrice(price, estMid) {
-        return price is int && price > 0 && isInRange(price, estMid * 0.5, estMid * 1.5);
+        return price is int && isInRange(price, estMid * 0.5, estMid * 1.5);
       }
 
       function matchesDriver(offer, driver, vehicle) {
