@@ -2,8 +2,8 @@
 import { SERVICE_AREA } from "@shayyal/backend/domain/service-area";
 import seedrandom from "seedrandom";
 
-/** About 110 m a side. */
-const BLOCK_DEGREES = { lat: 0.001, lng: 0.00118 };
+/** About 90 m a side. */
+const BLOCK_DEGREES = { lat: 0.0008, lng: 0.00094 };
 const NEIGHBOR_OFFSETS = [
   [1, 0],
   [0, 1],
@@ -11,6 +11,7 @@ const NEIGHBOR_OFFSETS = [
   [0, -1]
 ];
 const WARP_WAVELENGTHS = [31, 23, 13, 9, 6, 4];
+const AVENUE_SPACING = 8;
 const CURVE_FRACTIONS = [0, 0.25, 0.5, 0.75, 1];
 /** Towns this many blocks from the centre of the service area get more streets. */
 const DETAILED_RADIUS = 110;
@@ -39,7 +40,7 @@ function createProjection(random) {
   return ({ x, y }) => {
     for (const { length, angle } of waves) {
       const phase = (2 * Math.PI * (x * Math.cos(angle) + y * Math.sin(angle))) / length;
-      const shift = 0.035 * length * Math.sin(phase);
+      const shift = 0.045 * length * Math.sin(phase);
       x -= shift * Math.sin(angle);
       y += shift * Math.cos(angle);
     }
@@ -86,11 +87,11 @@ function getStreetProbabilities(towns) {
   const probabilities = new Map();
   for (const town of towns) {
     const isDetailed = getDistance(town, { x: 0, y: 0 }) < DETAILED_RADIUS;
-    const radius = Math.round(Math.cbrt(town.population) * (isDetailed ? 1.1 : 0.3));
+    const radius = Math.round(Math.cbrt(town.population) * (isDetailed ? 1 : 0.25));
     for (let x = town.x - radius; x <= town.x + radius; x += 1) {
       for (let y = town.y - radius; y <= town.y + radius; y += 1) {
         const key = getCellKey({ x, y });
-        const probability = 0.56 * (1 - (getDistance(town, { x, y }) / radius) ** 3);
+        const probability = 1 - (getDistance(town, { x, y }) / radius) ** 2;
         if (probability > (probabilities.get(key) ?? 0)) probabilities.set(key, probability);
       }
     }
@@ -101,13 +102,18 @@ function getStreetProbabilities(towns) {
 /** Grows streets outwards from existing junctions, so that every street is reachable. */
 function addLocalStreets(network, towns, random) {
   const probabilities = getStreetProbabilities(towns);
-  const addJitter = (value) => Math.round(value) + (random() - 0.5) * 0.45;
+  const addJitter = (value) => Math.round(value) + (random() - 0.5) * 0.2;
   // A Map iterator also visits the junctions that the loop adds.
   for (const junction of network.junctions.values()) {
     for (const [xOffset, yOffset] of NEIGHBOR_OFFSETS) {
       const neighbor = { x: addJitter(junction.x + xOffset), y: addJitter(junction.y + yOffset) };
-      if (random() < (probabilities.get(getCellKey(neighbor)) ?? 0)) {
-        addSegment(network, junction, neighbor, "residential");
+      const cellKey = getCellKey(neighbor);
+      const isAvenue =
+        Math.round(xOffset === 0 ? junction.x + 2 : junction.y - 2) % AVENUE_SPACING === 0;
+      // A street stops short of most junctions that exist already, which varies the block sizes.
+      const streetRatio = network.junctions.has(cellKey) ? 0.2 : 0.8;
+      if (random() < (probabilities.get(cellKey) ?? 0) * (isAvenue ? 1.5 : streetRatio)) {
+        addSegment(network, junction, neighbor, isAvenue ? "tertiary" : "residential");
       }
     }
   }

@@ -1,5 +1,5 @@
 import L from "leaflet";
-import { useEffect, useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import { createPortal } from "react-dom";
 import { useStore } from "zustand";
 
@@ -26,10 +26,13 @@ const MIN_TOWN_NAME_SPACING = 110;
 
 /** Subscribes `handlers`, keyed by event name, to a Leaflet map or layer. */
 export function useLeafletEvents(target, handlers) {
+  const eventTypes = Object.keys(handlers).join(" ");
+  const dispatchEvent = useEffectEvent((event) => handlers[event.type](event));
   useEffect(() => {
-    target?.on(handlers);
-    return () => target?.off(handlers);
-  });
+    const listener = (event) => dispatchEvent(event);
+    target?.on(eventTypes, listener);
+    return () => target?.off(eventTypes, listener);
+  }, [target, eventTypes]);
 }
 
 function LeafletMarker({ map, point, pane = "markerPane", zIndexOffset = 0, onDragEnd, children }) {

@@ -12,8 +12,8 @@ const MAX_SOURCE_ZOOM = 14;
 /** In drawing order. `roadClasses` are Valhalla's, and `width` is in pixels at zoom 14. */
 const ROAD_STYLES = [
   { roadClasses: [5, 6, 7], color: mapColors.minorRoad, width: 1.5 },
-  { roadClasses: [3, 4], color: mapColors.majorRoad, width: 2.6 },
-  { roadClasses: [0, 1, 2], color: mapColors.majorRoad, width: 3.4 }
+  { roadClasses: [4], color: mapColors.minorRoad, width: 2.8 },
+  { roadClasses: [0, 1, 2, 3], color: mapColors.majorRoad, width: 3.4 }
 ];
 
 export async function fetchMapResource(resourcePath) {
@@ -51,7 +51,7 @@ async function drawTile(canvas, { x, y, z }) {
       }
     }
     context.strokeStyle = color;
-    context.lineWidth = width * 1.45 ** (z - MAX_SOURCE_ZOOM);
+    context.lineWidth = width * 1.4 ** (z - MAX_SOURCE_ZOOM);
     context.stroke();
   }
 }
