@@ -24,7 +24,7 @@ import { acceptOffer } from "./jobs/accept-offer.js";
 import { cancelJob } from "./jobs/cancel-job.js";
 import { createJob } from "./jobs/create-job.js";
 import { rateJob } from "./jobs/rate-job.js";
-import { reassignJob } from "./jobs/reassign-job.js";
+import { listEligibleDrivers, reassignJob } from "./jobs/reassign-job.js";
 import { updateJobStatus } from "./jobs/update-job-status.js";
 import { getRoute } from "./routing/get-route.js";
 import { closeSupportThread, openSupportThread } from "./support/support-threads.js";
@@ -32,6 +32,11 @@ import { closeSupportThread, openSupportThread } from "./support/support-threads
 const ALL_ROLES = ["customer", "driver", "agent"];
 
 const emptySchema = z.object({}).strict().nullish();
+/** zod accepts any two-digit UTC offset, such as +99:99, which `Date` does not. */
+const createJobSchema = newJobSchema.refine(
+  ({ scheduledAt }) => scheduledAt === null || !Number.isNaN(Date.parse(scheduledAt)),
+  { path: ["scheduledAt"] }
+);
 /** FCM and APNs tokens are opaque printable ASCII. */
 const pushTokenSchema = z.string().regex(/^[!-~]{1,4096}$/);
 
@@ -69,7 +74,7 @@ export const CALLABLES = {
   getServerTime: {
     access: SIGNED_IN_ACCESS,
     schema: emptySchema,
-    handler: ({ clock }) => ({ serverTimeMs: clock.getTimeMs() })
+    handler: ({ clock }) => ({ timeMs: clock.getTimeMs() })
   },
   getRoute: {
     access: ALL_ROLES,
@@ -77,7 +82,12 @@ export const CALLABLES = {
     handler: getRoute,
     runtime: "routing"
   },
-  createJob: { access: ["customer"], schema: newJobSchema, handler: createJob, runtime: "routing" },
+  createJob: {
+    access: ["customer"],
+    schema: createJobSchema,
+    handler: createJob,
+    runtime: "routing"
+  },
   acceptOffer: {
     access: ["customer"],
     schema: z.object({
@@ -97,6 +107,11 @@ export const CALLABLES = {
     schema: z.object({ jobId: jobIdSchema, cancelNote: optionalNoteSchema }),
     handler: cancelJob
   },
+  listEligibleDrivers: {
+    access: ["agent"],
+    schema: z.object({ jobId: jobIdSchema }),
+    handler: listEligibleDrivers
+  },
   reassignJob: {
     access: ["agent"],
     schema: z.object({ jobId: jobIdSchema, driverId: documentIdSchema }),
@@ -114,7 +129,7 @@ export const CALLABLES = {
   },
   openSupportThread: {
     access: ALL_ROLES,
-    schema: z.object({ jobId: jobIdSchema.nullable().default(null) }),
+    schema: z.object({ jobId: jobIdSchema.nullable() }),
     handler: openSupportThread
   },
   closeSupportThread: {

@@ -10,9 +10,19 @@ export const SIGNED_IN_ACCESS = "signedIn";
 
 const REASON_CODE_PATTERN = /^[a-z]+(_[a-z]+)+$/;
 
+/** Firestore refuses a lone surrogate, which a text field leaves when it truncates an emoji. */
+function replaceLoneSurrogates(input) {
+  return Object.fromEntries(
+    Object.entries(input).map(([name, value]) => [
+      name,
+      typeof value === "string" ? value.toWellFormed() : value
+    ])
+  );
+}
+
 function parseInput(schema, data) {
   const result = schema.safeParse(data);
-  if (result.success) return result.data;
+  if (result.success) return replaceLoneSurrogates(result.data ?? {});
 
   const [issue] = result.error.issues;
   const reason = REASON_CODE_PATTERN.test(issue.message) ? issue.message : "invalid_input";

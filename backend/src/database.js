@@ -1,5 +1,8 @@
 import { Timestamp } from "firebase-admin/firestore";
 
+/** The default of 5 is too few when many calls contend for one job or one driver. */
+const MAX_TRANSACTION_ATTEMPTS = 8;
+
 export const getUserRef = (firestore, userId) => firestore.doc(`users/${userId}`);
 export const getVehicleRef = (firestore, driverId) => firestore.doc(`vehicles/${driverId}`);
 export const getPresenceRef = (firestore, driverId) => firestore.doc(`presence/${driverId}`);
@@ -22,8 +25,10 @@ export const addDuration = (timestamp, durationMs) =>
  * Each attempt reads `now` anew, so a retry never acts on an outdated time.
  */
 export function runTransaction({ firestore, clock }, operation) {
-  return firestore.runTransaction((transaction) =>
-    operation({ firestore, transaction, now: Timestamp.fromMillis(clock.getTimeMs()) })
+  return firestore.runTransaction(
+    (transaction) =>
+      operation({ firestore, transaction, now: Timestamp.fromMillis(clock.getTimeMs()) }),
+    { maxAttempts: MAX_TRANSACTION_ATTEMPTS }
   );
 }
 

@@ -6,13 +6,12 @@ import { eraseUserData } from "./erase-user-data.js";
 
 /** Job creation and assignment read the user document too, so neither can overlap with this. */
 function markUserDeleted(adapters, userId) {
-  return runTransaction(adapters, async (context) => {
-    const { firestore, transaction, now } = context;
+  return runTransaction(adapters, async ({ firestore, transaction, now }) => {
     const userRef = getUserRef(firestore, userId);
     const user = (await transaction.get(userRef)).data();
     if (!user || user.deletedAt) return;
 
-    const jobId = user.activeJobId ?? (await readUnfinishedJobIds(context, userId))[0];
+    const jobId = user.activeJobId ?? (await readUnfinishedJobIds(adapters, userId))[0];
     if (jobId) {
       throw createError("active_job", `user ${userId} has unfinished job ${jobId}`, { jobId });
     }

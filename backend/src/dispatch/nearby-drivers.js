@@ -7,9 +7,9 @@ import { isPresenceAvailable, readQualifiedDrivers } from "./driver-availability
 
 // These searches run outside transactions, where they would lock every presence in range.
 
-const SEARCH_RADII_KM = [1, 3, 9, 25, 75, MAX_DISPATCH_RADIUS_KM];
+const RADIUS_STEPS_KM = [0.3, 1, 3, 9, 25, 75];
 /** Trades round trips against reads of candidates that turn out not to be needed. */
-const CANDIDATE_BATCH_SIZE = 4;
+const MIN_BATCH_SIZE = 4;
 
 /** Returns the ids of the drivers who recently cancelled a job of this customer. */
 async function findCancellingDriverIds({ firestore, clock }, customerId) {
@@ -45,31 +45,46 @@ async function findCandidates({ firestore, clock }, job, radiusKm, excludedIds) 
     .sort((first, second) => first.distanceKm - second.distanceKm);
 }
 
-async function filterQualified({ firestore }, job, candidates) {
-  const driverIds = candidates.map((candidate) => candidate.driverId);
+/** Returns the `candidates` who can take `job`, in order, with their display details. */
+async function selectQualified({ firestore }, job, candidates) {
+  const distancesKm = new Map(candidates.map(({ driverId, distanceKm }) => [driverId, distanceKm]));
+  const driverIds = [...distancesKm.keys()];
   const drivers = await readQualifiedDrivers({ firestore, reader: firestore }, driverIds, job);
-  const qualifiedIds = new Set(drivers.map((driver) => driver.id));
-  return candidates.filter((candidate) => qualifiedIds.has(candidate.driverId));
+  return drivers.map(({ id, name, ratingAvg, ratingCount, vehicle }) => ({
+    driverId: id,
+    distanceKm: distancesKm.get(id),
+    name,
+    ratingAvg,
+    ratingCount,
+    capacity: vehicle.capacity,
+    plate: vehicle.plate
+  }));
 }
 
-/** Returns `{ driverId, distanceKm }` of each driver in range who can take `job`, nearest first. */
-export async function findEligibleDrivers(adapters, job, radiusKm) {
-  const excludedIds = new Set(await findCancellingDriverIds(adapters, job.customerId));
-  return filterQualified(adapters, job, await findCandidates(adapters, job, radiusKm, excludedIds));
-}
-
-/** Returns `{ driverId, distanceKm }` of the nearest driver who can take `job`, or null. */
-export async function findNearestDriver(adapters, job, excludedDriverIds = []) {
+/**
+ * Returns the nearest `maxCount` drivers within `radiusKm` who can take `job`, nearest first.
+ * The search widens only until it has enough, so it reads no distant driver needlessly.
+ */
+export async function findEligibleDrivers(adapters, job, radiusKm, options = {}) {
+  const { maxCount = Infinity, excludedDriverIds = [] } = options;
   const cancellingIds = await findCancellingDriverIds(adapters, job.customerId);
   const excludedIds = new Set([...excludedDriverIds, ...cancellingIds]);
-  for (const radiusKm of SEARCH_RADII_KM) {
-    const candidates = await findCandidates(adapters, job, radiusKm, excludedIds);
-    for (let index = 0; index < candidates.length; index += CANDIDATE_BATCH_SIZE) {
-      const batch = candidates.slice(index, index + CANDIDATE_BATCH_SIZE);
-      const [nearestDriver] = await filterQualified(adapters, job, batch);
-      if (nearestDriver) return nearestDriver;
+  const drivers = [];
+  for (const stepKm of [...RADIUS_STEPS_KM.filter((step) => step < radiusKm), radiusKm]) {
+    const candidates = await findCandidates(adapters, job, stepKm, excludedIds);
+    candidates.forEach(({ driverId }) => excludedIds.add(driverId));
+    while (candidates.length > 0) {
+      const batch = candidates.splice(0, Math.max(MIN_BATCH_SIZE, maxCount - drivers.length));
+      drivers.push(...(await selectQualified(adapters, job, batch)));
+      if (drivers.length >= maxCount) return drivers.slice(0, maxCount);
     }
-    candidates.forEach((candidate) => excludedIds.add(candidate.driverId));
   }
-  return null;
+  return drivers;
+}
+
+/** Returns the first result of `findEligibleDrivers` in the dispatch radius, or null. */
+export async function findNearestDriver(adapters, job, excludedDriverIds) {
+  const options = { maxCount: 1, excludedDriverIds };
+  const [driver = null] = await findEligibleDrivers(adapters, job, MAX_DISPATCH_RADIUS_KM, options);
+  return driver;
 }

@@ -1,7 +1,7 @@
 import { Timestamp } from "firebase-admin/firestore";
 
 import { readProfile } from "../accounts/profile.js";
-import { addDuration, getJobRef, runTransaction } from "../database.js";
+import { addDuration, getJobRef, getUserRef, runTransaction } from "../database.js";
 import { getDropPoint, getPickupPoint } from "../domain/geometry.js";
 import { MAX_UNFINISHED_JOBS, MIN_TRIP_DISTANCE_KM, SCHEDULE_LEAD_MS } from "../domain/limits.js";
 import { calculateEstimate, INITIAL_PRICING } from "../domain/pricing.js";
@@ -56,10 +56,10 @@ async function estimateRequest(adapters, userId, request) {
 }
 
 async function insertJob(context, jobRef, fields) {
-  const { transaction, now } = context;
+  const { firestore, transaction, now } = context;
   const { customerId, scheduledAt } = fields;
-  const [customer, jobSnapshot, unfinishedJobIds] = await Promise.all([
-    readProfile(context, customerId),
+  const customer = await readProfile(context, customerId);
+  const [jobSnapshot, unfinishedJobIds] = await Promise.all([
     transaction.get(jobRef),
     readUnfinishedJobIds(context, customerId)
   ]);
@@ -83,6 +83,8 @@ async function insertJob(context, jobRef, fields) {
     statusHistory: [{ status, at: now }],
     createdAt: now
   });
+  // This write serializes a customer's requests with each other and with the account's deletion.
+  transaction.update(getUserRef(firestore, customerId), { lastJobId: jobRef.id });
 }
 
 export async function createJob(adapters, caller, { jobId, expectedPrice, ...request }) {

@@ -5,18 +5,27 @@ import { createError } from "../errors.js";
 
 const COORDINATE_FIELDS = ["pickupLat", "pickupLng", "dropLat", "dropLng"];
 
-export async function readJob({ firestore, transaction }, jobId) {
-  const job = toRecord(await transaction.get(getJobRef(firestore, jobId)));
-  if (!job) throw createError("job_not_found", `no job has id ${jobId}`);
-  return job;
+export function requireJob(jobSnapshot) {
+  if (!jobSnapshot.exists) throw createError("job_not_found", `no job has id ${jobSnapshot.id}`);
+  return toRecord(jobSnapshot);
 }
 
-export async function readUnfinishedJobIds({ firestore, transaction }, customerId) {
-  const query = firestore
+export async function readJob({ firestore, transaction }, jobId) {
+  return requireJob(await transaction.get(getJobRef(firestore, jobId)));
+}
+
+/**
+ * Takes no locks. A transaction that has already read the customer's user document misses no job,
+ * because `createJob` writes that document.
+ */
+export async function readUnfinishedJobIds({ firestore }, customerId) {
+  const jobs = await firestore
     .collection("jobs")
     .where("customerId", "==", customerId)
-    .where("status", "in", UNFINISHED_STATUSES);
-  return (await transaction.get(query.select())).docs.map((snapshot) => snapshot.id);
+    .where("status", "in", UNFINISHED_STATUSES)
+    .select()
+    .get();
+  return jobs.docs.map((job) => job.id);
 }
 
 /** Returns "customer" or "driver", or throws if `userId` is not a party to `job`. */

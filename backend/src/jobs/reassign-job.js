@@ -1,9 +1,20 @@
-import { getMessagesRef, runTransaction } from "../database.js";
+import { getJobRef, getMessagesRef, runTransaction } from "../database.js";
 import { requireAvailableDriver } from "../dispatch/driver-availability.js";
+import { findEligibleDrivers } from "../dispatch/nearby-drivers.js";
 import { canReassignJob } from "../domain/job-status.js";
-import { createStatusError, readJob } from "./job-records.js";
+import { MAX_DISPATCH_RADIUS_KM } from "../domain/limits.js";
+import { createStatusError, readJob, requireJob } from "./job-records.js";
 import { assignDriver } from "./job-transitions.js";
 import { OFFER_OUTCOMES } from "./offers.js";
+
+const MAX_LISTED_DRIVERS = 20;
+
+/** Returns the nearest drivers to whom an agent can reassign the job. */
+export async function listEligibleDrivers(adapters, _caller, { jobId }) {
+  const job = requireJob(await getJobRef(adapters.firestore, jobId).get());
+  const options = { maxCount: MAX_LISTED_DRIVERS };
+  return { drivers: await findEligibleDrivers(adapters, job, MAX_DISPATCH_RADIUS_KM, options) };
+}
 
 export function reassignJob(adapters, _caller, { jobId, driverId }) {
   return runTransaction(adapters, async (context) => {
