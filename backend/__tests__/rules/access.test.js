@@ -6,7 +6,7 @@ import { READ_OPERATIONS } from "./helpers/read-operations.js";
 import { setUpRules } from "./helpers/rules-environment.js";
 import { WRITE_OPERATIONS } from "./helpers/write-operations.js";
 
-const { getAllowedCallers, mergeAsServer } = setUpRules("demo-rules-access");
+const { getAllowedCallers, mergeAsServer } = setUpRules();
 
 const operations = [...READ_OPERATIONS, ...WRITE_OPERATIONS];
 

@@ -1,14 +1,10 @@
-import { randomUUID } from "node:crypto";
-
 import { expect, test } from "vitest";
 
 import { READ_OPERATIONS } from "./helpers/read-operations.js";
 import { RULES_SOURCE, setUpRules } from "./helpers/rules-environment.js";
 import { WRITE_OPERATIONS } from "./helpers/write-operations.js";
 
-// The emulator accumulates coverage per project, so a new project holds this run's requests only.
-const projectId = `demo-coverage-${randomUUID().slice(0, 8)}`;
-const { getAllowedCallers } = setUpRules(projectId);
+const { getAllowedCallers, projectId } = setUpRules();
 
 /** Returns the line numbers of the top-level expressions that evaluated to true. */
 async function getGrantingLineNumbers() {

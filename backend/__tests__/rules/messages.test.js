@@ -7,7 +7,7 @@ import { getSupportThreadId, QUICK_REPLIES } from "../../src/domain/threads.js";
 import { buildMessage } from "./helpers/documents.js";
 import { setUpRules } from "./helpers/rules-environment.js";
 
-const { canGet, canSet, mergeAsServer } = setUpRules("demo-rules-messages");
+const { canGet, canSet, mergeAsServer } = setUpRules();
 
 const canSendMessage = (senderId, threadId, overrides) =>
   canSet(

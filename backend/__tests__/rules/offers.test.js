@@ -5,7 +5,7 @@ import { getOfferPriceRange } from "../../src/domain/pricing.js";
 import { buildOffer } from "./helpers/documents.js";
 import { setUpRules } from "./helpers/rules-environment.js";
 
-const { canDelete, canSet, deleteAsServer, mergeAsServer } = setUpRules("demo-rules-offers");
+const { canDelete, canSet, deleteAsServer, mergeAsServer } = setUpRules();
 
 const EXISTING_OFFER_PATH = "jobs/offeredJob/offers/idleDriver";
 

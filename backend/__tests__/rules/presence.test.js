@@ -4,8 +4,7 @@ import { describe, expect, test } from "vitest";
 import { buildHeartbeat, buildPresence, buildVehicle } from "./helpers/documents.js";
 import { setUpRules } from "./helpers/rules-environment.js";
 
-const { canGet, canSet, canUpdate, deleteAsServer, mergeAsServer } =
-  setUpRules("demo-rules-presence");
+const { canGet, canSet, canUpdate, deleteAsServer, mergeAsServer } = setUpRules();
 
 const canGoOnline = (userId, overrides) =>
   canSet(userId, `presence/${userId}`, buildPresence(userId, overrides), { merge: true });

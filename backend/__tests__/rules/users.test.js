@@ -6,7 +6,7 @@ import { LANGUAGES } from "../../src/domain/service-area.js";
 import { buildSavedAddress } from "./helpers/documents.js";
 import { setUpRules } from "./helpers/rules-environment.js";
 
-const { canSet, canUpdate } = setUpRules("demo-rules-users");
+const { canSet, canUpdate } = setUpRules();
 
 describe("a profile update", () => {
   const canUpdateProfile = (changes) => canUpdate("customer", "users/customer", changes);

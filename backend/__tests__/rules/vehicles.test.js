@@ -10,7 +10,7 @@ import { PHOTO_URL_PREFIX } from "../../src/domain/vehicle-schema.js";
 import { buildVehicle } from "./helpers/documents.js";
 import { setUpRules } from "./helpers/rules-environment.js";
 
-const { canSet, deleteAsServer } = setUpRules("demo-rules-vehicles");
+const { canSet, deleteAsServer } = setUpRules();
 
 const canSaveVehicle = (userId, overrides) =>
   canSet(userId, `vehicles/${userId}`, buildVehicle(userId, overrides));

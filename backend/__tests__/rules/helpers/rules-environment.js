@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { readFileSync } from "node:fs";
 
 import { initializeTestEnvironment } from "@firebase/rules-unit-testing";
@@ -32,8 +33,9 @@ async function isAllowed(request) {
   }
 }
 
-/** Registers hooks that load the rules into `projectId` and start each test from the seed. */
-export function setUpRules(projectId) {
+/** Registers hooks that load the rules into a new project and start each test from the seed. */
+export function setUpRules() {
+  const projectId = `demo-rules-${randomUUID().slice(0, 8)}`;
   let environment;
   let isModified = true;
   const clients = {};
@@ -101,6 +103,7 @@ export function setUpRules(projectId) {
   afterAll(() => environment.cleanup());
 
   return {
+    projectId,
     getAllowedCallers,
     canGet: (caller, path) => isAllowed(getDocFromServer(doc(clients[caller], path))),
     canSet: createWriter(setDoc),
