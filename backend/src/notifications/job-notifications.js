@@ -1,3 +1,4 @@
+import { getJobRef, toRecord } from "../database.js";
 import { findEligibleDrivers } from "../dispatch/nearby-drivers.js";
 import { roundToDecimals } from "../domain/geometry.js";
 import { HOUR_MS, OFFER_WINDOW_MS, REQUEST_RADIUS_KM, SECOND_MS } from "../domain/limits.js";
@@ -40,8 +41,10 @@ function createNotification(job, { userId, textKey, type = "job", values }) {
 }
 
 async function getSearchRecipients(adapters, previousJob, job) {
-  const drivers = await findEligibleDrivers(adapters, job, REQUEST_RADIUS_KM);
-  const recipients = drivers.slice(0, MAX_NOTIFIED_DRIVERS).map(({ driverId, distanceKm }) => ({
+  const drivers = await findEligibleDrivers(adapters, job, REQUEST_RADIUS_KM, {
+    maxCount: MAX_NOTIFIED_DRIVERS
+  });
+  const recipients = drivers.map(({ driverId, distanceKm }) => ({
     userId: driverId,
     textKey: "newRequest",
     type: "request",
@@ -68,8 +71,7 @@ function getCancellationRecipients({ cancelReason, customerId, driverId }) {
 }
 
 async function getCurrentJob(firestore, jobId) {
-  const snapshot = await firestore.doc(`jobs/${jobId}`).get();
-  return { id: jobId, ...snapshot.data() };
+  return toRecord(await getJobRef(firestore, jobId).get());
 }
 
 const hasSameState = (job, otherJob) =>
@@ -99,7 +101,7 @@ export async function getJobNotifications(adapters, previousJob, job) {
 
 export async function getOfferNotifications({ firestore }, { jobId, driverName, price, etaMin }) {
   const job = await getCurrentJob(firestore, jobId);
-  if (job.status !== "searching") return [];
+  if (job?.status !== "searching") return [];
 
   const values = { driverName, price, etaMin };
   return [

@@ -1,6 +1,8 @@
+import { getJobRef, getUserRef } from "../database.js";
 import { CHAT_RETENTION_MS, DAY_MS, SECOND_MS } from "../domain/limits.js";
 import { LANGUAGES } from "../domain/service-area.js";
-import { getMessageText, getSupportThreadId, isSupportThreadId } from "../domain/threads.js";
+import { getMessageText, isSupportThreadId } from "../domain/threads.js";
+import { getSupportThreadOwnerId } from "../support/support-threads.js";
 
 /** In code points. Keeps any message within the 4 KB payload limit of FCM and APNs. */
 const MAX_PREVIEW_LENGTH = 200;
@@ -28,24 +30,18 @@ function createNotification(message, { userId, textKey, senderName }) {
 }
 
 async function getJobChatRecipients(firestore, { threadId, senderId }) {
-  const job = (await firestore.doc(`jobs/${threadId}`).get()).data();
-  if (senderId === job.customerId) {
-    return [{ userId: job.driverId, textKey: "userMessage", senderName: job.customer.name }];
-  }
-  if (senderId === job.driverId) {
-    return [{ userId: job.customerId, textKey: "userMessage", senderName: job.driver.name }];
-  }
-  // The sender was replaced by a reassignment, which deleted the message.
-  return [];
+  const job = (await getJobRef(firestore, threadId).get()).data();
+  return senderId === job.customerId
+    ? [{ userId: job.driverId, textKey: "userMessage", senderName: job.customer.name }]
+    : [{ userId: job.customerId, textKey: "userMessage", senderName: job.driver.name }];
 }
 
 async function getSupportChatRecipients(firestore, { threadId, senderId }) {
-  if (threadId !== getSupportThreadId(senderId)) {
-    const thread = await firestore.doc(`supportThreads/${threadId}`).get();
-    return thread.exists ? [{ userId: thread.get("userId"), textKey: "supportReply" }] : [];
-  }
+  const ownerId = getSupportThreadOwnerId(threadId);
+  if (senderId !== ownerId) return [{ userId: ownerId, textKey: "supportReply" }];
+
   const [sender, agents] = await Promise.all([
-    firestore.doc(`users/${senderId}`).get(),
+    getUserRef(firestore, senderId).get(),
     firestore.collection("users").where("role", "==", "agent").get()
   ]);
   return agents.docs
@@ -53,12 +49,13 @@ async function getSupportChatRecipients(firestore, { threadId, senderId }) {
     .map(({ id }) => ({ userId: id, textKey: "supportRequest", senderName: sender.get("name") }));
 }
 
-export async function getMessageNotifications({ firestore }, message) {
+export async function getMessageNotifications({ firestore }, messageSnapshot) {
+  const message = messageSnapshot.data();
   const recipients = isSupportThreadId(message.threadId)
     ? await getSupportChatRecipients(firestore, message)
     : await getJobChatRecipients(firestore, message);
-  // A null name means that the sender's account, and with it the message, has been deleted.
-  return recipients
-    .filter(({ senderName }) => senderName !== null)
-    .map((recipient) => createNotification(message, recipient));
+  // Read after the job: a reassignment deletes the messages that the new driver must not see.
+  if (!(await messageSnapshot.ref.get()).exists) return [];
+
+  return recipients.map((recipient) => createNotification(message, recipient));
 }

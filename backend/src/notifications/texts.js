@@ -154,9 +154,5 @@ const ARABIC_TEXTS = {
   supportReply: ({ previews }) => ({ title: "دعم شيّال", body: previews.ar })
 };
 
-const TEXTS_BY_LANGUAGE = { en: ENGLISH_TEXTS, ar: ARABIC_TEXTS };
-
-/** Returns the `{title, body}` of `notification` for a reader of `language`. */
-export function getNotificationText({ textKey, values }, language) {
-  return TEXTS_BY_LANGUAGE[language][textKey](values);
-}
+/** Functions from a notification's `values` to its `{title, body}`, by language and `textKey`. */
+export const TEXTS_BY_LANGUAGE = { en: ENGLISH_TEXTS, ar: ARABIC_TEXTS };

@@ -1,11 +1,10 @@
 import { onDocumentCreated, onDocumentWritten } from "firebase-functions/firestore";
 
+import { toRecord } from "../database.js";
 import { SERVICE_AREA } from "../domain/service-area.js";
 import { deliverNotifications } from "./deliver-notifications.js";
 import { getJobNotifications, getOfferNotifications } from "./job-notifications.js";
 import { getMessageNotifications } from "./message-notifications.js";
-
-const toJob = (snapshot) => (snapshot.exists ? { id: snapshot.id, ...snapshot.data() } : null);
 
 /** Returns the Firestore triggers that send push. They bind `adapters.pushSecrets`, if given. */
 export function createNotificationTriggers(adapters) {
@@ -21,7 +20,7 @@ export function createNotificationTriggers(adapters) {
     notifyJobChange: onDocumentWritten(
       getOptions("jobs/{jobId}"),
       createHandler(({ before, after }) =>
-        getJobNotifications(adapters, toJob(before), toJob(after))
+        getJobNotifications(adapters, toRecord(before), toRecord(after))
       )
     ),
     notifyNewOffer: onDocumentCreated(
@@ -30,7 +29,7 @@ export function createNotificationTriggers(adapters) {
     ),
     notifyNewMessage: onDocumentCreated(
       getOptions("threads/{threadId}/messages/{messageId}"),
-      createHandler((snapshot) => getMessageNotifications(adapters, snapshot.data()))
+      createHandler((snapshot) => getMessageNotifications(adapters, snapshot))
     )
   };
 }
