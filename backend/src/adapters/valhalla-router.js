@@ -16,15 +16,50 @@ function isInZone({ lat, lng }, ring) {
   return booleanPointInPolygon([lng, lat], { type: "Polygon", coordinates: [ring] });
 }
 
-/** Returns the Valhalla request that avoids each of `zones` that contains neither endpoint. */
-export function createRouteRequest(origin, destination, zones) {
-  const endpoints = [origin, destination];
+/** Returns the `zones` that contain none of `endpoints`. */
+export function getExcludedZones(endpoints, zones) {
+  return zones.filter((ring) => !endpoints.some((point) => isInZone(point, ring)));
+}
+
+export function createRouteRequest(endpoints, excludedZones) {
   return {
     locations: endpoints.map(({ lat, lng }) => ({ lat, lon: lng })),
     costing: "truck",
     directions_type: "none",
-    exclude_polygons: zones.filter((ring) => !endpoints.some((point) => isInZone(point, ring)))
+    exclude_polygons: excludedZones
   };
+}
+
+/** Returns whether the bounding box of two opposite `corners` overlaps that of one of `zones`. */
+function isNearZone(corners, zones) {
+  const lats = corners.map(({ lat }) => lat);
+  const lngs = corners.map(({ lng }) => lng);
+  return zones.some(
+    (ring) =>
+      ring.some(([lng]) => lng >= Math.min(...lngs)) &&
+      ring.some(([lng]) => lng <= Math.max(...lngs)) &&
+      ring.some(([, lat]) => lat >= Math.min(...lats)) &&
+      ring.some(([, lat]) => lat <= Math.max(...lats))
+  );
+}
+
+function getTripCorners({ summary }) {
+  return [
+    { lat: summary.min_lat, lng: summary.min_lon },
+    { lat: summary.max_lat, lng: summary.max_lon }
+  ];
+}
+
+async function findTrip({ actor, zones }, endpoints) {
+  const excludedZones = getExcludedZones(endpoints, zones);
+  // Excluding a zone costs several times more than a route across town, so a trip that seems to
+  // be clear of every zone is first tried without them.
+  if (!isNearZone(endpoints, excludedZones)) {
+    const { trip } = await actor.route(createRouteRequest(endpoints, []));
+    if (!isNearZone(getTripCorners(trip), excludedZones)) return trip;
+  }
+  const { trip } = await actor.route(createRouteRequest(endpoints, excludedZones));
+  return trip;
 }
 
 async function loadMap(mapDirectory) {
@@ -42,8 +77,7 @@ export function createValhallaRouter({ mapDirectory }) {
 
   async function computeRoute(origin, destination) {
     mapPromise ??= loadMap(mapDirectory);
-    const { actor, zones } = await mapPromise;
-    const { trip } = await actor.route(createRouteRequest(origin, destination, zones));
+    const trip = await findTrip(await mapPromise, [origin, destination]);
     const durationMin = (trip.summary.time / 60) * TRAFFIC_FACTOR;
     return {
       ...roundRoute({ distanceKm: trip.summary.length, durationMin }),
