@@ -17,14 +17,15 @@ const MAX_LINK_LENGTH = 2000;
 const MAX_QUERY_LENGTH = 80;
 const INDEX_CHUNK_DURATION_MS = 5;
 /** One unit of rank weighs as much as a doubling of the distance. A lower rank is better. */
-const MATCH_TYPE_RANKS = { exact: 0, partial: 3, nameTypo: 5, wordTypo: 10 };
+const MATCH_TYPE_RANKS = { exact: 0, partial: 3, nameTypo: 7.5, wordTypo: 13, twoEdits: 15 };
 
-const searchIndex = createSearchIndex();
+let searchIndex;
 let indexPromise;
 
 const yieldToEventLoop = () => new Promise((resolve) => setTimeout(resolve, 0));
 
 async function buildIndex() {
+  searchIndex = createSearchIndex();
   let chunkEndMs = performance.now() + INDEX_CHUNK_DURATION_MS;
   for (const [id, entry] of getGazetteer().entries.entries()) {
     if (performance.now() >= chunkEndMs) {
@@ -55,7 +56,8 @@ function getRank({ entry, distanceKm }, matchType) {
 
 function findRankedCandidates(query, origin) {
   const candidates = new Map();
-  for (const [matchType, ids] of Object.entries(searchIndex.findMatches(query, MAX_RESULT_COUNT))) {
+  const matches = searchIndex?.findMatches(query, MAX_RESULT_COUNT) ?? {};
+  for (const [matchType, ids] of Object.entries(matches)) {
     for (const id of ids) {
       if (candidates.has(id)) continue;
       const candidate = createCandidate(id, origin);

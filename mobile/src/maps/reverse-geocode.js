@@ -7,19 +7,27 @@ import { getGazetteer } from "./gazetteer";
 
 const LANDMARK_RADIUS_KM = 0.3;
 const TOWN_RADIUS_KM = 3;
+const MIN_POPULATION = 500;
 const ADDRESS_WORDING = {
   ar: { near: "قرب", separator: "، " },
   en: { near: "Near", separator: ", " }
 };
 
+/** A city reaches farther from its centre than a village. Landmarks have no population. */
+const getRelativeSize = ({ population }) => Math.cbrt(Math.max(population, MIN_POPULATION));
+
+/** Returns the entry within `radiusKm` of `point` that is nearest for its size, or null. */
 function findNearestEntry(entries, point, radiusKm) {
   const { minLat, maxLat, minLng, maxLng } = getBoundingBox(point, radiusKm);
-  let nearest = { entry: null, distanceKm: radiusKm };
+  let nearest = { entry: null, relativeDistance: Infinity };
   for (const entry of entries) {
     const { lat, lng } = entry;
     if (lat < minLat || lat > maxLat || lng < minLng || lng > maxLng) continue;
     const distanceKm = getDistanceKm(point, entry);
-    if (distanceKm <= nearest.distanceKm) nearest = { entry, distanceKm };
+    const relativeDistance = distanceKm / getRelativeSize(entry);
+    if (distanceKm <= radiusKm && relativeDistance < nearest.relativeDistance) {
+      nearest = { entry, relativeDistance };
+    }
   }
   return nearest.entry;
 }
@@ -28,7 +36,7 @@ export function findNearestTown(point) {
   return findNearestEntry(getGazetteer().towns, point, TOWN_RADIUS_KM);
 }
 
-/** Returns the name of the nearest town within 3 km of `point`, or null. */
+/** Returns the name of the town within 3 km of `point`, or null. */
 export function getTownName(point, language) {
   return findNearestTown(point)?.names[language] ?? null;
 }
