@@ -6,8 +6,8 @@ const COLLAPSIBLE_TYPES = ["job", "job_removed"];
 
 /**
  * Returns a data message, because a notification message is always collapsible. expo-notifications
- * presents `title` and `message` on `channelId`, replaces a notification that has the same `tag`,
- * and parses `body` into `content.data`.
+ * parses `body` into `content.data`. In the background it also presents `title` and `message` on
+ * `channelId`, replacing a notification with the same `tag`; in the foreground the app must.
  */
 function createMessage(token, { title, body, data, collapseId, ttlSeconds }) {
   return {

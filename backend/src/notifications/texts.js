@@ -1,12 +1,13 @@
 import { SERVICE_AREA } from "../domain/service-area.js";
-import { isolateLeftToRight, isolateText } from "../domain/text.js";
+import { isolateText } from "../domain/text.js";
 
 const SERVICE_NAMES = {
   en: { tow: "tow", cargo: "cargo", furniture: "furniture" },
   ar: { tow: "ونش", cargo: "نقل بضائع", furniture: "نقل أثاث" }
 };
 
-const formatPrice = (price) => isolateLeftToRight(`${SERVICE_AREA.currencySymbol}${price}`);
+const formatPrice = (price) => `${SERVICE_AREA.currencySymbol}${price}`;
+const formatArabicPrice = (price) => `${price}\u00A0${SERVICE_AREA.currencySymbol}`;
 
 const ENGLISH_TEXTS = {
   newRequest: ({ service, distanceKm, price }) => ({
@@ -88,27 +89,27 @@ function formatArabicMinutes(minuteCount) {
 const ARABIC_TEXTS = {
   newRequest: ({ service, distanceKm, price }) => ({
     title: `طلب ${SERVICE_NAMES.ar[service]} قريب منك`,
-    body: `على بُعد ${distanceKm} كم، والسعر التقديري ${formatPrice(price)}. قدّم عرضك الآن.`
+    body: `على بُعد ${distanceKm} كم، والسعر التقديري ${formatArabicPrice(price)}. قدّم عرضك الآن.`
   }),
   searchStarted: () => ({
     title: "نبحث لك عن سائق",
     body: "اقترب موعد طلبك، وأرسلناه إلى السائقين القريبين."
   }),
   newOffer: ({ driverName, price, etaMin }) => ({
-    title: `وصلك عرض بسعر ${formatPrice(price)}`,
+    title: `وصلك عرض بسعر ${formatArabicPrice(price)}`,
     body: `يصلك ${isolateText(driverName)} خلال ${formatArabicMinutes(etaMin)}.`
   }),
   driverAssigned: ({ driverName, price }) => ({
     title: "تم تأكيد السائق",
-    body: `سيتولّى ${isolateText(driverName)} طلبك بسعر ${formatPrice(price)}.`
+    body: `سيتولّى ${isolateText(driverName)} طلبك بسعر ${formatArabicPrice(price)}.`
   }),
   driverReplaced: ({ driverName, price }) => ({
     title: "تغيّر سائق طلبك",
-    body: `سيتولّى ${isolateText(driverName)} طلبك بالسعر نفسه: ${formatPrice(price)}.`
+    body: `سيتولّى ${isolateText(driverName)} طلبك بالسعر نفسه: ${formatArabicPrice(price)}.`
   }),
   jobAssigned: ({ service, price }) => ({
     title: "الطلب من نصيبك",
-    body: `طلب ${SERVICE_NAMES.ar[service]} بسعر ${formatPrice(price)}. اضغط لعرض نقطة التحميل.`
+    body: `طلب ${SERVICE_NAMES.ar[service]} بسعر ${formatArabicPrice(price)}. اضغط لعرض نقطة التحميل.`
   }),
   jobRemoved: () => ({
     title: "تم تحويل الطلب",
@@ -128,7 +129,7 @@ const ARABIC_TEXTS = {
   }),
   jobCompleted: ({ price }) => ({
     title: "اكتمل طلبك",
-    body: `ادفع للسائق ${formatPrice(price)}، ثم قيّم تجربتك.`
+    body: `ادفع للسائق ${formatArabicPrice(price)}، ثم قيّم تجربتك.`
   }),
   jobExpired: () => ({
     title: "لم نجد سائقًا",

@@ -9,7 +9,7 @@ import {
   limit,
   orderBy,
   query,
-  startAfter,
+  startAt,
   sum,
   where
 } from "firebase/firestore";
@@ -42,7 +42,7 @@ const defineList = (path, allowedCallers) =>
   defineQuery(`all of ${path}`, path, [], allowedCallers);
 
 const getRangeFilters = (field, min, max) => [where(field, ">=", min), where(field, "<=", max)];
-const getPageConstraints = (field) => [orderBy(field, "desc"), startAfter(new Date()), limit(20)];
+const getPageConstraints = (field) => [orderBy(field, "desc"), startAt(new Date()), limit(20)];
 const getHistoryConstraints = (field, userId) => [
   where(field, "==", userId),
   where("status", "in", FINISHED_STATUSES),

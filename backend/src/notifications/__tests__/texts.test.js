@@ -36,8 +36,8 @@ test.each([
   expect(arabicTexts.newOffer({ ...VALUES, etaMin }).body).toContain(expectedText);
 });
 
-test("a Latin name and a price are isolated inside Arabic text", () => {
+test("a Latin name is isolated inside Arabic text", () => {
   const { body } = arabicTexts.driverAssigned({ ...VALUES, driverName: "Omar" });
 
-  expect(body).toBe("سيتولّى \u2068Omar\u2069 طلبك بسعر \u2066₪170\u2069.");
+  expect(body).toBe("سيتولّى \u2068Omar\u2069 طلبك بسعر 170\u00A0₪.");
 });
