@@ -1,7 +1,8 @@
-import { getPresenceRef } from "@shayyal/backend/database";
+import { systemClock } from "@shayyal/backend/adapters/system-clock";
+import { getPresenceRef, runTransaction } from "@shayyal/backend/database";
 import { emailSchema } from "@shayyal/backend/domain/field-schemas";
 import { readUnfinishedJobIds } from "@shayyal/backend/jobs/job-records";
-import { readPendingDriverOffers } from "@shayyal/backend/jobs/offers";
+import { closeDriverOffers } from "@shayyal/backend/jobs/offers";
 import { FieldValue } from "firebase-admin/firestore";
 
 async function readUserByEmail({ firestore, transaction }, emailText) {
@@ -16,16 +17,15 @@ async function readUserByEmail({ firestore, transaction }, emailText) {
 
 /** Makes the user an agent. An unfinished job refuses it: an agent could not finish the job. */
 export function grantAgentRole(firestore, email) {
-  return firestore.runTransaction(async (transaction) => {
-    const context = { firestore, transaction };
+  return runTransaction({ firestore, clock: systemClock }, async (context) => {
+    const { transaction } = context;
     const user = await readUserByEmail(context, email);
     if (user.get("role") === "agent") return;
 
     const jobId = user.get("activeJobId") ?? (await readUnfinishedJobIds(context, user.id))[0];
     if (jobId) throw new Error(`${email} has unfinished job ${jobId}`);
 
-    const pendingOffers = await readPendingDriverOffers(context, user.id);
-    pendingOffers.forEach((offer) => transaction.delete(offer.ref));
+    closeDriverOffers(context, user.id);
     transaction.delete(getPresenceRef(firestore, user.id));
     transaction.update(user.ref, { role: "agent", previousRole: user.get("role") });
   });

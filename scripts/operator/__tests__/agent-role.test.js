@@ -57,13 +57,13 @@ test("a grant removes a driver's presence", async ({ backend }) => {
   expect(await backend.getDocumentIds("presence")).toEqual([]);
 });
 
-test("a grant withdraws a driver's pending offers", async ({ backend }) => {
+test("a grant expires a driver's pending offers", async ({ backend }) => {
   const driverId = await createDriver(backend, { user: { email } });
   const offer = await createOffer(backend, await createJob(backend), { driverId });
 
   await grantAgentRole(backend.firestore, email);
 
-  expect(await getOffer(backend, offer)).toBeUndefined();
+  expect((await getOffer(backend, offer)).status).toBe("expired");
 });
 
 test("a revocation restores the previous role, also after a repeated grant", async ({
