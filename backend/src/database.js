@@ -1,4 +1,5 @@
 import { Timestamp } from "firebase-admin/firestore";
+import * as logger from "firebase-functions/logger";
 
 /** The default of 5 is too few when many calls contend for one job or one driver. */
 const MAX_TRANSACTION_ATTEMPTS = 8;
@@ -21,15 +22,25 @@ export const addDuration = (timestamp, durationMs) =>
   Timestamp.fromMillis(timestamp.toMillis() + durationMs);
 
 /**
- * Runs `operation` in a transaction, passing the context `{ firestore, transaction, now }`.
- * Each attempt reads `now` anew, so a retry never acts on an outdated time.
+ * Runs `operation` in a transaction, with the context `{ firestore, transaction, now, onCommit }`.
+ * Each attempt reads `now` anew. `onCommit(callback)` defers work until after the commit; its
+ * failure is only logged, since the operation itself has succeeded.
  */
-export function runTransaction({ firestore, clock }, operation) {
-  return firestore.runTransaction(
-    (transaction) =>
-      operation({ firestore, transaction, now: Timestamp.fromMillis(clock.getTimeMs()) }),
+export async function runTransaction({ firestore, clock }, operation) {
+  let commitCallbacks;
+  const onCommit = (callback) => commitCallbacks.push(callback);
+  const result = await firestore.runTransaction(
+    (transaction) => {
+      commitCallbacks = [];
+      const now = Timestamp.fromMillis(clock.getTimeMs());
+      return operation({ firestore, transaction, now, onCommit });
+    },
     { maxAttempts: MAX_TRANSACTION_ATTEMPTS }
   );
+  for (const callback of commitCallbacks) {
+    await callback().catch((error) => logger.error("onCommit callback failed", error));
+  }
+  return result;
 }
 
 /** Calls `operation` on each document snapshot of `query`, `pageSize` of them concurrently. */

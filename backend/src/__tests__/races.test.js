@@ -31,7 +31,13 @@ async function countOutcomes(calls) {
   return counts;
 }
 
-/** Answers `callCount` route requests together, which realigns calls that a rate limit staggered. */
+/** Accepts an offer on each of `jobs` at once, from `driverId` or else from separate drivers. */
+async function acceptOneOfferEach(backend, jobs, driverId) {
+  const offers = await Promise.all(jobs.map((job) => createOffer(backend, job, { driverId })));
+  return countOutcomes(jobs.map((job, index) => acceptOffer(backend, job, offers[index])));
+}
+
+/** Answers `callCount` route requests together, to realign calls that a rate limit staggered. */
 function synchronizeRouteResponses({ router }, callCount) {
   const getRoute = router.getRoute.getMockImplementation();
   const resolvers = [];
@@ -56,14 +62,17 @@ describe.concurrent("assignment", () => {
   test("one driver accepted on 20 jobs gets one of them", async ({ backend }) => {
     const driverId = await createDriver(backend);
     const jobs = await Promise.all(startCalls(20, () => createJob(backend)));
-    const offers = await Promise.all(jobs.map((job) => createOffer(backend, job, { driverId })));
 
-    const counts = await countOutcomes(
-      jobs.map((job, index) => acceptOffer(backend, job, offers[index]))
-    );
+    const counts = await acceptOneOfferEach(backend, jobs, driverId);
 
     expect(counts).toEqual({ ok: 1, driver_unavailable: 19 });
     await expectConsistentState(backend);
+  });
+
+  test("40 accepts on unrelated jobs all succeed", async ({ backend }) => {
+    const jobs = await Promise.all(startCalls(40, () => createJob(backend)));
+
+    expect(await acceptOneOfferEach(backend, jobs)).toEqual({ ok: 40 });
   });
 
   test("an accept against auto-assignment gives one driver at their price", async ({ backend }) => {

@@ -7,7 +7,7 @@ import { SEARCH_TIMEOUT_MS } from "../domain/limits.js";
 import { getRetryDeadlineMs } from "../domain/search-deadlines.js";
 import { readJob } from "../jobs/job-records.js";
 import { assignDriver, endJob, startSearch } from "../jobs/job-transitions.js";
-import { closeOfferWindow, OFFER_OUTCOMES, readPendingJobOffers } from "../jobs/offers.js";
+import { closeOfferWindow, OFFER_OUTCOMES } from "../jobs/offers.js";
 import { readAvailableDriver } from "./driver-availability.js";
 import { findNearestDriver } from "./nearby-drivers.js";
 
@@ -22,15 +22,15 @@ function runIfStillDue(adapters, dueJob, operation) {
   });
 }
 
-async function startScheduledSearch(context, job) {
+function startScheduledSearch(context, job) {
   // After an outage, a truck must not be sent long after the time that the customer chose.
-  if (hasTimedOut(job.scheduledAt, context.now.toMillis())) await endJob(context, job, "expired");
+  if (hasTimedOut(job.scheduledAt, context.now.toMillis())) endJob(context, job, "expired");
   else startSearch(context, job);
 }
 
-async function scheduleRetry(context, job) {
+function scheduleRetry(context, job) {
   const { firestore, transaction, now } = context;
-  closeOfferWindow(context, job.id, await readPendingJobOffers(context, job.id), getOfferOutcome);
+  closeOfferWindow(context, job.id, getOfferOutcome);
   const deadlineMs = getRetryDeadlineMs(job.searchStartedAt.toMillis(), now.toMillis());
   transaction.update(getJobRef(firestore, job.id), {
     nextDeadlineAt: Timestamp.fromMillis(deadlineMs)
@@ -46,7 +46,7 @@ async function assignIfAvailable(context, job, driverId) {
   return { isDriverUnavailable: !driver };
 }
 
-async function continueSearch(adapters, dueJob, unavailableDriverIds = []) {
+async function continueSearch(adapters, dueJob, driverQueue, unavailableDriverIds = []) {
   if (hasTimedOut(dueJob.searchStartedAt, adapters.clock.getTimeMs())) {
     await runIfStillDue(adapters, dueJob, (context, job) => endJob(context, job, "expired"));
     return;
@@ -57,12 +57,12 @@ async function continueSearch(adapters, dueJob, unavailableDriverIds = []) {
     return;
   }
   const { driverId } = nearestDriver;
-  const result = await runIfStillDue(adapters, dueJob, (context, job) =>
-    assignIfAvailable(context, job, driverId)
+  const result = await driverQueue.run(driverId, () =>
+    runIfStillDue(adapters, dueJob, (context, job) => assignIfAvailable(context, job, driverId))
   );
   // Another job took the driver after the search. The next nearest need not wait for a retry.
   if (result?.isDriverUnavailable) {
-    await continueSearch(adapters, dueJob, [...unavailableDriverIds, driverId]);
+    await continueSearch(adapters, dueJob, driverQueue, [...unavailableDriverIds, driverId]);
   }
 }
 
@@ -72,9 +72,12 @@ async function purgeChat({ firestore }, jobId) {
   await getJobRef(firestore, jobId).update({ nextDeadlineAt: null });
 }
 
-/** Does what the `nextDeadlineAt` of `job` stands for in its status. */
-export async function processJobDeadline(adapters, job) {
+/**
+ * Does what the `nextDeadlineAt` of `job` stands for in its status. Concurrent calls share
+ * `driverQueue`: transactions that contend for one driver would abort and back off for seconds.
+ */
+export async function processJobDeadline(adapters, job, driverQueue) {
   if (job.status === "scheduled") await runIfStillDue(adapters, job, startScheduledSearch);
-  else if (job.status === "searching") await continueSearch(adapters, job);
+  else if (job.status === "searching") await continueSearch(adapters, job, driverQueue);
   else if (isFinishedStatus(job.status)) await purgeChat(adapters, job.id);
 }

@@ -4,6 +4,7 @@ import * as logger from "firebase-functions/logger";
 import { forEachDocument, toRecord } from "../database.js";
 import { MINUTE_MS } from "../domain/limits.js";
 import { processJobDeadline } from "./job-deadlines.js";
+import { createKeyedQueue } from "./keyed-queue.js";
 
 const MAX_CONCURRENT_JOBS = 10;
 
@@ -19,8 +20,9 @@ function queryDeadlines(firestore, afterMs, untilMs) {
 /** A job that fails is logged and keeps its deadline, so the next run tries it again. */
 function processDeadlineRange(adapters, afterMs, untilMs) {
   const query = queryDeadlines(adapters.firestore, afterMs, untilMs);
+  const driverQueue = createKeyedQueue();
   return forEachDocument(query, MAX_CONCURRENT_JOBS, (snapshot) =>
-    processJobDeadline(adapters, toRecord(snapshot)).catch((error) =>
+    processJobDeadline(adapters, toRecord(snapshot), driverQueue).catch((error) =>
       logger.error(`processJobDeadline failed for job ${snapshot.id}`, error)
     )
   );

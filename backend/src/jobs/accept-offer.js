@@ -26,7 +26,8 @@ export function acceptOffer(adapters, caller, input) {
     const job = await readJob(context, jobId);
     requirePartyRole(job, caller.id);
 
-    const offer = (await transaction.get(getOffersRef(firestore, jobId).doc(driverId))).data();
+    const offerRef = getOffersRef(firestore, jobId).doc(driverId);
+    const offer = (await transaction.get(offerRef)).data();
     if (offer?.status === "accepted") return;
     if (job.status !== "searching") {
       throw createStatusError("job_not_searching", job, "accepting an offer");
@@ -37,8 +38,8 @@ export function acceptOffer(adapters, caller, input) {
     await assignDriver(context, job, driver, {
       agreedPrice: offer.price,
       isAutoAssigned: false,
-      getOfferOutcome: (offerDriverId) =>
-        offerDriverId === driverId ? OFFER_OUTCOMES.accepted : OFFER_OUTCOMES.otherDriverChosen
+      getOfferOutcome: () => OFFER_OUTCOMES.otherDriverChosen
     });
+    transaction.update(offerRef, { status: "accepted" });
   });
 }

@@ -16,6 +16,6 @@ export function cancelJob(adapters, caller, { jobId, cancelNote }) {
     if (!canCancelJob(job.status, role)) {
       throw createStatusError("cancel_not_allowed", job, `cancellation by the ${role}`);
     }
-    await endJob(context, job, "cancelled", { cancelReason: role, cancelNote: cancelNote || null });
+    endJob(context, job, "cancelled", { cancelReason: role, cancelNote: cancelNote || null });
   });
 }

@@ -2,13 +2,7 @@ import { readProfile } from "../accounts/profile.js";
 import { addDuration, getJobRef, getPresenceRef, getUserRef } from "../database.js";
 import { CHAT_RETENTION_MS } from "../domain/limits.js";
 import { getPartyDetails } from "./job-records.js";
-import {
-  closeOfferWindow,
-  OFFER_OUTCOMES,
-  openOfferWindow,
-  readPendingDriverOffers,
-  readPendingJobOffers
-} from "./offers.js";
+import { closeDriverOffers, closeOfferWindow, OFFER_OUTCOMES, openOfferWindow } from "./offers.js";
 
 // Every status change is written here, with all that must change with it.
 // Firestore refuses a read after a write, so callers finish their own reads first.
@@ -41,17 +35,10 @@ export function startSearch(context, job) {
  */
 export async function assignDriver(context, job, driver, assignment) {
   const { agreedPrice, isAutoAssigned, getOfferOutcome } = assignment;
-  const [customer, jobOffers, driverOffers] = await Promise.all([
-    readProfile(context, job.customerId),
-    readPendingJobOffers(context, job.id),
-    readPendingDriverOffers(context, driver.id)
-  ]);
+  const customer = await readProfile(context, job.customerId);
 
-  closeOfferWindow(context, job.id, jobOffers, getOfferOutcome);
-  driverOffers
-    .filter((offer) => offer.get("jobId") !== job.id)
-    .forEach((offer) => context.transaction.update(offer.ref, OFFER_OUTCOMES.driverBusy));
-
+  closeOfferWindow(context, job.id, getOfferOutcome);
+  closeDriverOffers(context, driver.id);
   if (job.driverId) setActiveJob(context, job.driverId, null);
   setActiveJob(context, driver.id, job);
   const { plate, capacity } = driver.vehicle;
@@ -67,11 +54,11 @@ export async function assignDriver(context, job, driver, assignment) {
 }
 
 /** Ends `job` with a finished `status`. If it had a chat, the next deadline is its purge. */
-export async function endJob(context, job, status, fields = {}) {
+export function endJob(context, job, status, fields = {}) {
   if (job.status === "searching") {
     const { jobCancelled, windowClosed } = OFFER_OUTCOMES;
     const outcome = status === "cancelled" ? jobCancelled : windowClosed;
-    closeOfferWindow(context, job.id, await readPendingJobOffers(context, job.id), () => outcome);
+    closeOfferWindow(context, job.id, () => outcome);
   }
   if (!job.driverId) {
     setJobStatus(context, job, status, { ...fields, endedAt: context.now, nextDeadlineAt: null });

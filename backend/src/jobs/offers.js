@@ -1,13 +1,16 @@
-import { addDuration, getOffersRef } from "../database.js";
+import { GrpcStatus } from "firebase-admin/firestore";
+
+import { addDuration, forEachDocument, getOffersRef } from "../database.js";
 import { OFFER_WINDOW_MS } from "../domain/limits.js";
+import { ignoreErrorCode } from "../errors.js";
 import { roundCoordinates } from "./job-records.js";
 
+const PAGE_SIZE = 100;
 /** About 100 m: enough to price a job, too coarse to identify a house. */
 const OPEN_REQUEST_COORDINATE_DECIMALS = 3;
 
-/** The updates that end a pending offer. */
+/** The updates that end an offer that was not accepted. */
 export const OFFER_OUTCOMES = {
-  accepted: { status: "accepted" },
   otherDriverChosen: { status: "rejected", closeReason: "other_driver_chosen" },
   windowClosed: { status: "expired", closeReason: "window_closed" },
   jobCancelled: { status: "expired", closeReason: "job_cancelled" },
@@ -16,17 +19,26 @@ export const OFFER_OUTCOMES = {
 
 const getOpenRequestRef = (firestore, jobId) => firestore.doc(`openRequests/${jobId}`);
 
-async function readPendingOffers(transaction, offersQuery) {
-  return (await transaction.get(offersQuery.where("status", "==", "pending"))).docs;
+/**
+ * Ends the pending offers of `offersQuery` after the commit, when the security rules admit no new
+ * one, so that the transaction need not lock a query range. An offer that a crash leaves pending
+ * is harmless: `acceptOffer` checks the job, the offer window and the driver itself.
+ */
+function closePendingOffers({ onCommit }, offersQuery, getOutcome) {
+  // The precondition fails if the offer was withdrawn or closed after the query.
+  const closeOffer = (offer) =>
+    offer.ref
+      .update(getOutcome(offer.id), { lastUpdateTime: offer.updateTime })
+      .catch(ignoreErrorCode(GrpcStatus.FAILED_PRECONDITION));
+  onCommit(() =>
+    forEachDocument(offersQuery.where("status", "==", "pending"), PAGE_SIZE, closeOffer)
+  );
 }
 
-export function readPendingJobOffers({ firestore, transaction }, jobId) {
-  return readPendingOffers(transaction, getOffersRef(firestore, jobId));
-}
-
-export function readPendingDriverOffers({ firestore, transaction }, driverId) {
-  const query = firestore.collectionGroup("offers").where("driverId", "==", driverId);
-  return readPendingOffers(transaction, query);
+/** Expires the pending offers of a driver who has been assigned a job. */
+export function closeDriverOffers(context, driverId) {
+  const query = context.firestore.collectionGroup("offers").where("driverId", "==", driverId);
+  closePendingOffers(context, query, () => OFFER_OUTCOMES.driverBusy);
 }
 
 /**
@@ -52,8 +64,9 @@ export function openOfferWindow({ firestore, transaction, now }, job) {
   return { searchStartedAt: now, nextDeadlineAt: offersCloseAt };
 }
 
-/** Unpublishes the job, and ends each of `pendingOffers` with `getOutcome(driverId)`. */
-export function closeOfferWindow({ firestore, transaction }, jobId, pendingOffers, getOutcome) {
+/** Unpublishes the job, and ends each of its pending offers with `getOutcome(driverId)`. */
+export function closeOfferWindow(context, jobId, getOutcome) {
+  const { firestore, transaction } = context;
   transaction.delete(getOpenRequestRef(firestore, jobId));
-  for (const offer of pendingOffers) transaction.update(offer.ref, getOutcome(offer.id));
+  closePendingOffers(context, getOffersRef(firestore, jobId), getOutcome);
 }

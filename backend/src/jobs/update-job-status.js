@@ -12,7 +12,7 @@ export function updateJobStatus(adapters, caller, { jobId, status }) {
       throw createStatusError("invalid_transition", job, `a change to ${status}`);
     }
 
-    if (status === "completed") await endJob(context, job, status, { completedAt: context.now });
+    if (status === "completed") endJob(context, job, status, { completedAt: context.now });
     else setJobStatus(context, job, status);
   });
 }

@@ -1,4 +1,4 @@
-import { expect } from "vitest";
+import { expect, vi } from "vitest";
 
 import {
   acceptOffer,
@@ -16,6 +16,8 @@ import {
   test
 } from "../../__tests__/helpers/test-backend.js";
 import { createCustomer, updatePresence } from "../../__tests__/helpers/users.js";
+
+vi.mock("firebase-functions/logger");
 
 async function createJobWithOffer(backend) {
   const job = await createJob(backend);
@@ -87,6 +89,21 @@ test("an assigned driver's offer on another job expires", async ({ backend }) =>
     status: "expired",
     closeReason: "driver_busy"
   });
+  await expectRefusal(acceptOffer(backend, job, offer), "driver_unavailable");
+});
+
+test("a busy driver's offer that failed to close cannot be accepted", async ({ backend }) => {
+  const { job, offer } = await createJobWithOffer(backend);
+  const failingQuery = {
+    where: () => failingQuery,
+    limit: () => failingQuery,
+    get: () => Promise.reject(new Error("unavailable"))
+  };
+  vi.spyOn(backend.firestore, "collectionGroup").mockReturnValueOnce(failingQuery);
+
+  await createJobWithStatus(backend, "assigned", { driverId: offer.driverId });
+
+  expect(await getOffer(backend, offer)).toMatchObject({ status: "pending" });
   await expectRefusal(acceptOffer(backend, job, offer), "driver_unavailable");
 });
 
