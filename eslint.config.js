@@ -12,7 +12,7 @@ export default defineConfig([
     plugins: { i18next: i18nextPlugin },
     languageOptions: { ecmaVersion: "latest", globals: globals.node },
     rules: {
-      "no-unused-vars": ["error", { ignoreRestSiblings: true }],
+      "no-unused-vars": ["error", { ignoreRestSiblings: true, argsIgnorePattern: "^_" }],
       "prefer-const": "error",
       "import/no-unresolved": "off",
       "import/namespace": "off",

@@ -1,4 +1,4 @@
-import polylineCodec from "@googlemaps/polyline-codec";
+import polylineCodec from "@mapbox/polyline";
 
 import { getDistanceKm, roundToDecimals } from "./geometry.js";
 import { MIN_TRIP_DISTANCE_KM } from "./limits.js";

@@ -1,0 +1,42 @@
+import { useEffect } from "react";
+import { useFormState } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { useMutation } from "@tanstack/react-query";
+
+import { navigateBack } from "@/components/back-button";
+import { Button } from "@/components/button";
+import { DiscardGuard } from "@/components/discard-guard";
+import { ErrorBanner } from "@/components/error-banner";
+import { Screen } from "@/components/screen";
+import { ScreenHeader } from "@/components/screen-header";
+
+/** A page that edits `form`, passes its valid values to `onSave`, and then closes. */
+export function EditScreen({ title, form, isLocked = false, onSave, children }) {
+  const { t } = useTranslation();
+  const { isDirty } = useFormState({ control: form.control });
+  const saving = useMutation({ mutationFn: (values) => onSave(values) });
+
+  // An effect, so that the guard is released before the screen closes.
+  useEffect(() => {
+    if (saving.isSuccess) navigateBack();
+  }, [saving.isSuccess]);
+
+  const footer = (
+    <>
+      <ErrorBanner error={saving.error} />
+      <Button
+        label={t("common.save")}
+        requiresNetwork
+        isDisabled={isLocked}
+        isBusy={saving.isPending}
+        onPress={form.handleSubmit((values) => saving.mutate(values))}
+      />
+      <DiscardGuard hasUnsavedChanges={isDirty && !saving.isSuccess} />
+    </>
+  );
+  return (
+    <Screen header={<ScreenHeader title={title} />} footer={footer}>
+      {children}
+    </Screen>
+  );
+}

@@ -1,0 +1,10 @@
+import { Mirrored } from "@/components/mirrored";
+import { Truck } from "@/design/artwork/truck";
+
+export function ServiceArt({ service, width }) {
+  return (
+    <Mirrored>
+      <Truck service={service} width={width} />
+    </Mirrored>
+  );
+}
