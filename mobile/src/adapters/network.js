@@ -1,0 +1,14 @@
+import NetInfo from "@react-native-community/netinfo";
+
+/** Any HTTP response from `probeUrl` counts as a working connection. */
+export function createNetwork(probeUrl) {
+  NetInfo.configure({ reachabilityUrl: probeUrl, reachabilityTest: async () => true });
+  return {
+    watchConnection(onChange) {
+      // Both fields are null until they are known, which does not mean offline.
+      return NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
+        onChange({ isOffline: isConnected === false || isInternetReachable === false })
+      );
+    }
+  };
+}

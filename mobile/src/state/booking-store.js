@@ -1,0 +1,44 @@
+import { randomUUID } from "expo-crypto";
+import { create } from "zustand";
+
+export const DEFAULT_DETAILS = {
+  tow: { vehicleType: "car", rolls: true },
+  cargo: { load: "small" },
+  furniture: { rooms: 1, floor: 0, elevator: false }
+};
+
+const EMPTY_DRAFT = {
+  jobId: null,
+  service: "tow",
+  details: DEFAULT_DETAILS.tow,
+  pickup: null,
+  drop: null,
+  note: "",
+  scheduledAt: null,
+  isSent: false
+};
+
+/** The request being written. `pickup` and `drop` are `{lat, lng, address}`. */
+export const useBookingStore = create(() => EMPTY_DRAFT);
+
+/** Each change takes a new `jobId`, so only a repeat of the same request counts as a duplicate. */
+export function updateDraft(changes) {
+  useBookingStore.setState({ ...changes, jobId: randomUUID() });
+}
+
+export function startDraft(fields) {
+  updateDraft({ ...EMPTY_DRAFT, ...fields });
+}
+
+/** Keeps the note and details of an unsent draft for the same service, and starts the rest anew. */
+export function selectService(service) {
+  const { service: draftService, details, note, isSent } = useBookingStore.getState();
+  const canResume = service === draftService && !isSent;
+  startDraft(
+    canResume ? { service, details, note } : { service, details: DEFAULT_DETAILS[service] }
+  );
+}
+
+export function markDraftSent() {
+  useBookingStore.setState({ isSent: true });
+}
