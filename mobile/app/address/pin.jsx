@@ -1,0 +1,1 @@
+export { AddressPinScreen as default } from "@/screens/customer/address/address-pin-screen";

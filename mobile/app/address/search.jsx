@@ -1,0 +1,1 @@
+export { AddressSearchScreen as default } from "@/screens/customer/address/address-search-screen";

@@ -1,0 +1,1 @@
+export { AgentTabs as default } from "@/screens/agent/agent-tabs";

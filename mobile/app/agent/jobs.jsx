@@ -1,0 +1,1 @@
+export { AgentJobsScreen as default } from "@/screens/agent/agent-jobs-screen";

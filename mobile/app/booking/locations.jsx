@@ -1,0 +1,1 @@
+export { LocationsScreen as default } from "@/screens/customer/booking/locations-screen";

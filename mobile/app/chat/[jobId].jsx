@@ -1,0 +1,1 @@
+export { JobChatScreen as default } from "@/screens/chat/job-chat-screen";

@@ -1,0 +1,1 @@
+export { RequestHomeScreen as default } from "@/screens/customer/home/request-home-screen";

@@ -1,0 +1,1 @@
+export { AgentJobScreen as default } from "@/screens/agent/agent-job-screen";

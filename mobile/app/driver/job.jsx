@@ -1,0 +1,1 @@
+export { DriverJobScreen as default } from "@/screens/driver/job/driver-job-screen";

@@ -1,0 +1,1 @@
+export { EntryRedirect as default } from "@/screens/root/entry-redirect";

@@ -1,0 +1,1 @@
+export { ProfileLoadingScreen as default } from "@/screens/auth/profile-loading-screen";

@@ -1,0 +1,1 @@
+export { RoadsideHelpScreen as default } from "@/screens/customer/roadside-help-screen";

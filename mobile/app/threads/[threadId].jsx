@@ -1,0 +1,1 @@
+export { AgentThreadScreen as default } from "@/screens/agent/agent-thread-screen";

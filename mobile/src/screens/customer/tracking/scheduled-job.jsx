@@ -1,0 +1,42 @@
+import { getDropPoint, getPickupPoint } from "@shayyal/backend/domain/geometry";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { navigateBack } from "@/components/back-button";
+import { Button } from "@/components/button";
+import { Heading } from "@/components/heading";
+import { MapScreen } from "@/components/map-screen";
+import { PushBanner } from "@/components/push-banner";
+import { Text } from "@/components/text";
+import { formatDateTime, formatTime } from "@/i18n/format-time";
+import { CancelJobButton } from "@/screens/job/cancel-job-button";
+import { JobOverview } from "@/screens/job/job-overview";
+import { useTripMap } from "@/screens/job/use-trip-map";
+
+export function ScheduledJob({ job, header }) {
+  const { t } = useTranslation();
+  const map = useTripMap(getPickupPoint(job), getDropPoint(job), job.polyline);
+  return (
+    <MapScreen
+      map={map}
+      header={header}
+      sheetHeader={
+        <View>
+          <Heading>{formatDateTime(job.scheduledAt)}</Heading>
+          <Text variant="caption" tone="tertiary">
+            {t("schedule.searchStarts", { time: formatTime(job.nextDeadlineAt) })}
+          </Text>
+        </View>
+      }
+      footer={
+        <>
+          <Button label={t("common.done")} onPress={navigateBack} />
+          <CancelJobButton job={job} />
+        </>
+      }
+    >
+      <PushBanner />
+      <JobOverview job={job} />
+    </MapScreen>
+  );
+}

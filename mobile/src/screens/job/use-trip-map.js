@@ -1,0 +1,21 @@
+import { getRoutePoints } from "@shayyal/backend/domain/route";
+import { useMemo } from "react";
+
+import { createStopMarker } from "@/screens/job/job-display";
+
+/** Returns the map props that show a whole trip. An undefined `polyline` is still loading. */
+export function useTripMap(pickup, drop, polyline) {
+  return useMemo(() => {
+    const ends = [
+      { lat: pickup.lat, lng: pickup.lng },
+      { lat: drop.lat, lng: drop.lng }
+    ];
+    const route = polyline === undefined ? null : getRoutePoints(polyline, ...ends);
+    return {
+      markers: [createStopMarker("pickup", ends[0]), createStopMarker("drop", ends[1])],
+      route,
+      isRouteApproximate: polyline === null,
+      focusPoints: [...ends, ...(route ?? [])]
+    };
+  }, [pickup.lat, pickup.lng, drop.lat, drop.lng, polyline]);
+}

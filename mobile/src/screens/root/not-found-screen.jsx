@@ -1,0 +1,20 @@
+import { useTranslation } from "react-i18next";
+
+import { navigateBack } from "@/components/back-button";
+import { Button } from "@/components/button";
+import { Screen } from "@/components/screen";
+import { StateMessage } from "@/components/state-message";
+
+export function NotFoundScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen footer={<Button label={t("notFound.action")} onPress={navigateBack} />}>
+      <StateMessage
+        icon="map"
+        service="cargo"
+        title={t("notFound.title")}
+        body={t("notFound.body")}
+      />
+    </Screen>
+  );
+}
