@@ -1,4 +1,5 @@
 export const PROJECT_ID = "demo-shayyal";
+export const CLIENT_CONFIG = { projectId: PROJECT_ID, apiKey: "emulator" };
 export const LOOPBACK_HOST = "127.0.0.1";
 export const PORTS = { auth: 9099, firestore: 8080, functions: 5001, metro: 8081, devServer: 8090 };
 
