@@ -88,12 +88,18 @@ export function LeafletMapView(props) {
     isMovingCameraRef.current = false;
   }
 
-  const { handleUserPan } = useMapCamera({ ...props, viewport, isReady: Boolean(map), moveCamera });
+  const { handleUserPan, reportCenter } = useMapCamera({
+    ...props,
+    viewport,
+    isReady: Boolean(map),
+    moveCamera,
+    getPointAt: (position) => ({ ...map.containerPointToLatLng(position) })
+  });
   useLeafletEvents(map, {
     dragstart: handleUserPan,
     zoomstart: () => !isMovingCameraRef.current && handleUserPan(),
     click: ({ latlng }) => props.onPress?.({ ...latlng }),
-    moveend: () => props.onCenterChange?.({ ...map.containerPointToLatLng(viewport.center) })
+    moveend: reportCenter
   });
 
   return (

@@ -1,5 +1,5 @@
 import L from "leaflet";
-import { useEffect, useEffectEvent, useState } from "react";
+import { useEffect, useEffectEvent, useLayoutEffect, useState } from "react";
 import { createPortal } from "react-dom";
 import { useStore } from "zustand";
 
@@ -28,7 +28,8 @@ const MIN_TOWN_NAME_SPACING = 110;
 export function useLeafletEvents(target, handlers) {
   const eventTypes = Object.keys(handlers).join(" ");
   const dispatchEvent = useEffectEvent((event) => handlers[event.type](event));
-  useEffect(() => {
+  // A layout effect subscribes before the effect that first moves the camera.
+  useLayoutEffect(() => {
     const listener = (event) => dispatchEvent(event);
     target?.on(eventTypes, listener);
     return () => target?.off(eventTypes, listener);

@@ -56,8 +56,18 @@ function getFocusRegion(focusPoints, viewport) {
 /**
  * Calls `moveCamera(region, { isAnimated })` whenever the region around `focusPoints` or the
  * viewport changes, from `isReady` until `handleUserPan` is called. A new `focusKey` resumes it.
+ * `reportCenter` passes `getPointAt(viewport.center)` to `onCenterChange`.
  */
-export function useMapCamera({ focusPoints, focusKey, viewport, isReady, moveCamera, onUserPan }) {
+export function useMapCamera({
+  focusPoints,
+  focusKey,
+  viewport,
+  isReady,
+  moveCamera,
+  getPointAt,
+  onUserPan,
+  onCenterChange
+}) {
   const isReducedMotion = useReducedMotion();
   const isFollowingRef = useRef(true);
   const hasMovedRef = useRef(false);
@@ -71,6 +81,13 @@ export function useMapCamera({ focusPoints, focusKey, viewport, isReady, moveCam
     hasMovedRef.current = true;
   });
 
+  async function reportCenter() {
+    if (!onCenterChange || !canMove) return;
+    const center = await getPointAt(viewport.center);
+    if (center) onCenterChange(center);
+  }
+  const reportShiftedCenter = useEffectEvent(reportCenter);
+
   useEffect(() => {
     isFollowingRef.current = true;
   }, [focusKey]);
@@ -79,11 +96,16 @@ export function useMapCamera({ focusPoints, focusKey, viewport, isReady, moveCam
     if (canMove && isFollowingRef.current) followRegion();
   }, [canMove, targetKey, focusKey]);
 
+  // After a pan, new padding shifts the centre although the camera does not move.
+  useEffect(() => {
+    if (!isFollowingRef.current) reportShiftedCenter();
+  }, [viewport.center.x, viewport.center.y]);
+
   function handleUserPan() {
     if (!isFollowingRef.current) return;
     isFollowingRef.current = false;
     onUserPan?.();
   }
 
-  return { region, handleUserPan };
+  return { region, handleUserPan, reportCenter };
 }

@@ -32,13 +32,15 @@ export function MapView({
   const [draggedMarkerId, setDraggedMarkerId] = useState(null);
   const [size, setSize] = useState({ width: 0, height: 0 });
   const viewport = getViewport(size, padding);
-  const { region, handleUserPan } = useMapCamera({
+  const { region, handleUserPan, reportCenter } = useMapCamera({
     focusPoints,
     focusKey,
     viewport,
     isReady,
     moveCamera,
-    onUserPan
+    getPointAt: (position) => getMapPoint(map, position),
+    onUserPan,
+    onCenterChange
   });
   const [initialRegion] = useState(() => toNativeRegion(region));
   const draggableMarkers = isReady ? markers.filter((marker) => marker.onDragEnd) : [];
@@ -56,12 +58,9 @@ export function MapView({
     if (isGesture) handleUserPan();
   }
 
-  async function handleCameraMoveEnd() {
+  function handleCameraMoveEnd() {
     setIsCameraMoving(false);
-    if (!onCenterChange || viewport.height === 0) return;
-    // Unlike the reported region, this does not depend on how a platform applies padding.
-    const center = await getMapPoint(map, viewport.center);
-    if (center) onCenterChange(center);
+    reportCenter();
   }
 
   return (

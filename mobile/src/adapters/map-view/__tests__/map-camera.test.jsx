@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { animateToRegion, emitLayout, emitMapEvent, renderMap, renderReadyMap } from "./render-map";
 
@@ -130,4 +130,14 @@ test("onCenterChange receives the centre of the padded area", async () => {
   await emitMapEvent("onRegionChangeComplete");
 
   expect(onCenterChange).toHaveBeenCalledWith({ lat: 31.7, lng: 35.2 });
+});
+
+test("onCenterChange fires when the sheet collapses after a pan", async () => {
+  const onCenterChange = jest.fn();
+  const setProps = await renderReadyMap({ padding: PADDING, onCenterChange });
+  await emitMapEvent("onPanDrag");
+
+  await act(async () => setProps({ padding: { top: 100, bottom: 100 } }));
+
+  expect(onCenterChange).toHaveBeenCalledWith({ lat: 31.6, lng: 35.2 });
 });
