@@ -31,8 +31,13 @@ function parseInput(schema, data) {
   throw new HttpsError("invalid-argument", `${argumentName} is invalid: ${issue.code}`, { reason });
 }
 
+/** A caller can forge `rawRequest.ip` and each X-Forwarded-For entry but the last, Cloud Run's. */
+function getIpAddress(rawRequest) {
+  return rawRequest.headers["x-forwarded-for"]?.split(",").at(-1).trim();
+}
+
 async function authorizeCaller({ firestore }, access, request) {
-  if (access === PUBLIC_ACCESS) return { ipAddress: request.rawRequest?.ip };
+  if (access === PUBLIC_ACCESS) return { ipAddress: getIpAddress(request.rawRequest) };
   if (!request.auth) throw createError("unauthenticated", "the request has no valid ID token");
   if (access === SIGNED_IN_ACCESS) return { id: request.auth.uid };
 

@@ -40,8 +40,12 @@ function createBackend({ firestore, auth }) {
     ...adapters,
     functions,
     /** Calls a callable's handler directly, so that concurrent calls really overlap. */
-    call: (name, userId, data = null, ip = "203.0.113.1") =>
-      functions[name].run({ data, auth: userId && { uid: userId }, rawRequest: { ip } }),
+    call: (name, userId, data = null, forwardedFor = "203.0.113.1") =>
+      functions[name].run({
+        data,
+        auth: userId && { uid: userId },
+        rawRequest: { headers: { "x-forwarded-for": forwardedFor } }
+      }),
     getDocument: async (path) => (await firestore.doc(path).get()).data(),
     getDocumentIds: async (path) =>
       (await firestore.collection(path).get()).docs.map(({ id }) => id)

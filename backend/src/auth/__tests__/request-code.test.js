@@ -19,6 +19,18 @@ async function requestFiveCodes(backend) {
   }
 }
 
+function requestCodeFrom(backend, forwardedFor, email) {
+  return getOutcome(backend.call("requestCode", null, { email, language: "en" }, forwardedFor));
+}
+
+async function recordRequestsFrom(backend, ipAddress, requestCount) {
+  await requestCodeFrom(backend, ipAddress, "first@example.com");
+  const limitIds = await backend.getDocumentIds("rateLimits");
+  await backend.firestore
+    .doc(`rateLimits/${limitIds.find((id) => id.startsWith("codesPerIp"))}`)
+    .update({ requestTimesMs: Array(requestCount).fill(backend.clock.getTimeMs()) });
+}
+
 test("requestCode mails six digits to the normalized email", async ({ backend }) => {
   await backend.call("requestCode", null, { email: " Layla@Example.COM ", language: "ar" });
 
@@ -61,17 +73,18 @@ test("requestCode allows five codes in any hour for an email", async ({ backend 
 });
 
 test("requestCode allows 300 codes an hour for an IP address", async ({ backend }) => {
-  const requestFrom = (ip, email) =>
-    getOutcome(backend.call("requestCode", null, { email, language: "en" }, ip));
-  await requestFrom("203.0.113.7", "first@example.com");
-  const limitIds = await backend.getDocumentIds("rateLimits");
-  await backend.firestore
-    .doc(`rateLimits/${limitIds.find((id) => id.startsWith("codesPerIp"))}`)
-    .update({ requestTimesMs: Array(299).fill(backend.clock.getTimeMs()) });
+  await recordRequestsFrom(backend, "203.0.113.7", 299);
 
-  expect(await requestFrom("203.0.113.7", "last@example.com")).toBe("ok");
-  expect(await requestFrom("203.0.113.7", EMAIL)).toBe("rate_limited");
-  expect(await requestFrom("203.0.113.8", EMAIL)).toBe("ok");
+  expect(await requestCodeFrom(backend, "203.0.113.7", "last@example.com")).toBe("ok");
+  expect(await requestCodeFrom(backend, "203.0.113.7", EMAIL)).toBe("rate_limited");
+  expect(await requestCodeFrom(backend, "203.0.113.8", EMAIL)).toBe("ok");
+});
+
+test("only the last X-Forwarded-For entry counts as the IP address", async ({ backend }) => {
+  await recordRequestsFrom(backend, "203.0.113.7", 300);
+
+  expect(await requestCodeFrom(backend, "203.0.113.8, 203.0.113.7", EMAIL)).toBe("rate_limited");
+  expect(await requestCodeFrom(backend, "203.0.113.7, 203.0.113.8", EMAIL)).toBe("ok");
 });
 
 test("mail failures do not count against the email's limits", async ({ backend }) => {
