@@ -8,7 +8,9 @@ export const getUserRef = (firestore, userId) => firestore.doc(`users/${userId}`
 export const getVehicleRef = (firestore, driverId) => firestore.doc(`vehicles/${driverId}`);
 export const getPresenceRef = (firestore, driverId) => firestore.doc(`presence/${driverId}`);
 export const getJobRef = (firestore, jobId) => firestore.doc(`jobs/${jobId}`);
-export const getOffersRef = (firestore, jobId) => firestore.collection(`jobs/${jobId}/offers`);
+export const getOfferRef = (firestore, jobId, driverId) =>
+  firestore.doc(`jobs/${jobId}/offers/${driverId}`);
+export const getPricingRef = (firestore, service) => firestore.doc(`pricingConfig/${service}`);
 export const getMessagesRef = (firestore, threadId) =>
   firestore.collection(`threads/${threadId}/messages`);
 export const getSupportThreadRef = (firestore, threadId) =>

@@ -1,7 +1,7 @@
 import { systemClock } from "@shayyal/backend/adapters/system-clock";
-import { getPresenceRef, runTransaction } from "@shayyal/backend/database";
+import { getPresenceRef, runTransaction, toRecord } from "@shayyal/backend/database";
 import { emailSchema } from "@shayyal/backend/domain/field-schemas";
-import { readUnfinishedJobIds } from "@shayyal/backend/jobs/job-records";
+import { findUnfinishedJobId } from "@shayyal/backend/jobs/job-records";
 import { closeDriverOffers } from "@shayyal/backend/jobs/offers";
 import { FieldValue } from "firebase-admin/firestore";
 
@@ -22,7 +22,7 @@ export function grantAgentRole(firestore, email) {
     const user = await readUserByEmail(context, email);
     if (user.get("role") === "agent") return;
 
-    const jobId = user.get("activeJobId") ?? (await readUnfinishedJobIds(context, user.id))[0];
+    const jobId = await findUnfinishedJobId(context, toRecord(user));
     if (jobId) throw new Error(`${email} has unfinished job ${jobId}`);
 
     closeDriverOffers(context, user.id);

@@ -1,3 +1,4 @@
+import { getPricingRef } from "@shayyal/backend/database";
 import { INITIAL_PRICING } from "@shayyal/backend/domain/pricing";
 import { SERVICES } from "@shayyal/backend/domain/services";
 import { normalizeDigits } from "@shayyal/backend/domain/text";
@@ -35,7 +36,7 @@ export async function setPrices(firestore, service, textsByName) {
   ]);
 
   return firestore.runTransaction(async (transaction) => {
-    const snapshot = await transaction.get(firestore.doc(`pricingConfig/${service}`));
+    const snapshot = await transaction.get(getPricingRef(firestore, service));
     const currentPrices = flattenPrices(snapshot.data() ?? INITIAL_PRICING[service]);
     if (changes.length === 0) return currentPrices;
 

@@ -1,17 +1,23 @@
 import { getSignInCodeRef } from "../auth/sign-in-codes.js";
-import { getPresenceRef, getUserRef, getVehicleRef, runTransaction } from "../database.js";
+import {
+  getPresenceRef,
+  getUserRef,
+  getVehicleRef,
+  runTransaction,
+  toRecord
+} from "../database.js";
 import { createError } from "../errors.js";
-import { readUnfinishedJobIds } from "../jobs/job-records.js";
+import { findUnfinishedJobId } from "../jobs/job-records.js";
 import { eraseUserData } from "./erase-user-data.js";
 
 /** Job creation and assignment read the user document too, so neither can overlap with this. */
 function markUserDeleted(adapters, userId) {
   return runTransaction(adapters, async ({ firestore, transaction, now }) => {
     const userRef = getUserRef(firestore, userId);
-    const user = (await transaction.get(userRef)).data();
+    const user = toRecord(await transaction.get(userRef));
     if (!user || user.deletedAt) return;
 
-    const jobId = user.activeJobId ?? (await readUnfinishedJobIds(adapters, userId))[0];
+    const jobId = await findUnfinishedJobId(adapters, user);
     if (jobId) {
       throw createError("active_job", `user ${userId} has unfinished job ${jobId}`, { jobId });
     }

@@ -1,11 +1,10 @@
-import { createHash } from "node:crypto";
+import { hash } from "node:crypto";
 
 import { runTransaction } from "../database.js";
 import { readProfile } from "./profile.js";
 
 /** The id derives from the token alone, so a device belongs to the last user who registered it. */
-const getPushTokenRef = (firestore, token) =>
-  firestore.doc(`pushTokens/${createHash("sha256").update(token).digest("hex")}`);
+const getPushTokenRef = (firestore, token) => firestore.doc(`pushTokens/${hash("sha256", token)}`);
 
 export function registerPushToken(adapters, caller, { token, platform }) {
   return runTransaction(adapters, async (context) => {

@@ -1,5 +1,6 @@
 import { Timestamp } from "firebase-admin/firestore";
 
+import { readProfile } from "../accounts/profile.js";
 import { deleteMessages } from "../chat/delete-messages.js";
 import { getJobRef, runTransaction } from "../database.js";
 import { isFinishedStatus } from "../domain/job-status.js";
@@ -11,7 +12,6 @@ import { closeOfferWindow, OFFER_OUTCOMES } from "../jobs/offers.js";
 import { readAvailableDriver } from "./driver-availability.js";
 import { findNearestDriver } from "./nearby-drivers.js";
 
-const getOfferOutcome = () => OFFER_OUTCOMES.windowClosed;
 const hasTimedOut = (startedAt, nowMs) => nowMs - startedAt.toMillis() >= SEARCH_TIMEOUT_MS;
 
 /** Runs `operation(context, job)` in a transaction, unless the deadline of `dueJob` has changed. */
@@ -30,7 +30,7 @@ function startScheduledSearch(context, job) {
 
 function scheduleRetry(context, job) {
   const { firestore, transaction, now } = context;
-  closeOfferWindow(context, job.id, getOfferOutcome);
+  closeOfferWindow(context, job.id, OFFER_OUTCOMES.windowClosed);
   const deadlineMs = getRetryDeadlineMs(job.searchStartedAt.toMillis(), now.toMillis());
   transaction.update(getJobRef(firestore, job.id), {
     nextDeadlineAt: Timestamp.fromMillis(deadlineMs)
@@ -40,8 +40,12 @@ function scheduleRetry(context, job) {
 async function assignIfAvailable(context, job, driverId) {
   const driver = await readAvailableDriver(context, driverId, job);
   if (driver) {
-    const assignment = { agreedPrice: job.estMid, isAutoAssigned: true, getOfferOutcome };
-    await assignDriver(context, job, driver, assignment);
+    assignDriver(context, job, driver, {
+      customer: await readProfile(context, job.customerId),
+      agreedPrice: job.estMid,
+      isAutoAssigned: true,
+      getOfferOutcome: () => OFFER_OUTCOMES.windowClosed
+    });
   }
   return { isDriverUnavailable: !driver };
 }

@@ -49,7 +49,7 @@ async function findCandidates({ firestore, clock }, job, radiusKm, excludedIds) 
 async function selectQualified({ firestore }, job, candidates) {
   const distancesKm = new Map(candidates.map(({ driverId, distanceKm }) => [driverId, distanceKm]));
   const driverIds = [...distancesKm.keys()];
-  const drivers = await readQualifiedDrivers({ firestore, reader: firestore }, driverIds, job);
+  const drivers = await readQualifiedDrivers(firestore, driverIds, job);
   return drivers.map(({ id, name, ratingAvg, ratingCount, vehicle }) => ({
     driverId: id,
     distanceKm: distancesKm.get(id),

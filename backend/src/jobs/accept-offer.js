@@ -1,8 +1,8 @@
-import { addDuration, getOffersRef, runTransaction } from "../database.js";
+import { addDuration, getJobRef, getOfferRef, runTransaction } from "../database.js";
 import { requireAvailableDriver } from "../dispatch/driver-availability.js";
 import { OFFER_WINDOW_MS } from "../domain/limits.js";
 import { createError } from "../errors.js";
-import { createStatusError, readJob, requirePartyRole } from "./job-records.js";
+import { createStatusError, requireJob, requirePartyRole } from "./job-records.js";
 import { assignDriver } from "./job-transitions.js";
 import { OFFER_OUTCOMES } from "./offers.js";
 
@@ -23,11 +23,15 @@ export function acceptOffer(adapters, caller, input) {
   const { jobId, driverId } = input;
   return runTransaction(adapters, async (context) => {
     const { firestore, transaction, now } = context;
-    const job = await readJob(context, jobId);
+    const offerRef = getOfferRef(firestore, jobId, driverId);
+    const [jobSnapshot, offerSnapshot] = await transaction.getAll(
+      getJobRef(firestore, jobId),
+      offerRef
+    );
+    const job = requireJob(jobSnapshot);
     requirePartyRole(job, caller.id);
 
-    const offerRef = getOffersRef(firestore, jobId).doc(driverId);
-    const offer = (await transaction.get(offerRef)).data();
+    const offer = offerSnapshot.data();
     if (offer?.status === "accepted") return;
     if (job.status !== "searching") {
       throw createStatusError("job_not_searching", job, "accepting an offer");
@@ -35,7 +39,8 @@ export function acceptOffer(adapters, caller, input) {
     validateOffer(offer, job, input, now);
 
     const driver = await requireAvailableDriver(context, driverId, job);
-    await assignDriver(context, job, driver, {
+    assignDriver(context, job, driver, {
+      customer: caller,
       agreedPrice: offer.price,
       isAutoAssigned: false,
       getOfferOutcome: () => OFFER_OUTCOMES.otherDriverChosen

@@ -1,7 +1,7 @@
 import { Timestamp } from "firebase-admin/firestore";
 
 import { readProfile } from "../accounts/profile.js";
-import { addDuration, getJobRef, getUserRef, runTransaction } from "../database.js";
+import { addDuration, getJobRef, getPricingRef, getUserRef, runTransaction } from "../database.js";
 import { getDropPoint, getPickupPoint } from "../domain/geometry.js";
 import { MAX_UNFINISHED_JOBS, MIN_TRIP_DISTANCE_KM, SCHEDULE_LEAD_MS } from "../domain/limits.js";
 import { calculateEstimate, INITIAL_PRICING } from "../domain/pricing.js";
@@ -46,7 +46,7 @@ async function estimateRequest(adapters, userId, request) {
   const destination = getDropPoint(request);
   const [roadRoute, pricingSnapshot] = await Promise.all([
     findRoute(adapters, { limitName: "createJob", userId, origin, destination }),
-    adapters.firestore.doc(`pricingConfig/${request.service}`).get()
+    getPricingRef(adapters.firestore, request.service).get()
   ]);
   const route = roadRoute
     ? { ...roadRoute, isApproximate: false }
@@ -55,19 +55,18 @@ async function estimateRequest(adapters, userId, request) {
   return { ...route, ...calculateEstimate(pricing, request.details, route.distanceKm) };
 }
 
-async function insertJob(context, jobRef, fields) {
-  const { firestore, transaction, now } = context;
-  const { customerId, scheduledAt } = fields;
-  const customer = await readProfile(context, customerId);
-  const [jobSnapshot, unfinishedJobIds] = await Promise.all([
-    transaction.get(jobRef),
-    readUnfinishedJobIds(context, customerId)
-  ]);
-  if (isRepeatedRequest(jobSnapshot, customerId)) return;
-  if (unfinishedJobIds.length >= MAX_UNFINISHED_JOBS) {
+/** `knownJobIds` are the unfinished jobs as of `caller`, and `customer` is the locked profile. */
+async function checkJobLimit(context, customer, { caller, knownJobIds }) {
+  const hasNewJob = customer.lastJobId !== caller.lastJobId;
+  const jobIds = hasNewJob ? await readUnfinishedJobIds(context, customer.id) : knownJobIds;
+  if (jobIds.length >= MAX_UNFINISHED_JOBS) {
     throw createError("too_many_jobs", `caller has ${MAX_UNFINISHED_JOBS} unfinished jobs`);
   }
+}
 
+function insertJob(context, jobRef, customer, fields) {
+  const { firestore, transaction, now } = context;
+  const { scheduledAt } = fields;
   const searchStartsAt = scheduledAt ? addDuration(scheduledAt, -SCHEDULE_LEAD_MS) : now;
   const isScheduled = searchStartsAt > now;
   const status = isScheduled ? "scheduled" : "searching";
@@ -78,29 +77,42 @@ async function insertJob(context, jobRef, fields) {
     ...INITIAL_JOB_FIELDS,
     ...fields,
     ...searchFields,
+    customerId: customer.id,
     customer: { ...getPartyDetails(customer), phone: null },
     status,
     statusHistory: [{ status, at: now }],
     createdAt: now
   });
   // This write serializes a customer's requests with each other and with the account's deletion.
-  transaction.update(getUserRef(firestore, customerId), { lastJobId: jobRef.id });
+  transaction.update(getUserRef(firestore, customer.id), { lastJobId: jobRef.id });
 }
 
-export async function createJob(adapters, caller, { jobId, expectedPrice, ...request }) {
-  // A repeat must succeed even if the prices or the time have changed since the first call.
-  const jobRef = getJobRef(adapters.firestore, jobId);
-  if (isRepeatedRequest(await jobRef.get(), caller.id)) return { jobId };
-
+async function bookJob(adapters, caller, jobRef, { expectedPrice, ...request }) {
   validateRequest(request, adapters.clock.getTimeMs());
-  const estimate = await estimateRequest(adapters, caller.id, request);
+  const [estimate, knownJobIds] = await Promise.all([
+    estimateRequest(adapters, caller.id, request),
+    readUnfinishedJobIds(adapters, caller.id)
+  ]);
   if (estimate.estMid !== expectedPrice) {
     const message = `estMid ${estimate.estMid} differs from expectedPrice ${expectedPrice}`;
     throw createError("price_changed", message, { estimate });
   }
 
   const scheduledAt = request.scheduledAt && Timestamp.fromDate(new Date(request.scheduledAt));
-  const fields = { ...request, ...estimate, customerId: caller.id, scheduledAt };
-  await runTransaction(adapters, (context) => insertJob(context, jobRef, fields));
+  await runTransaction(adapters, async (context) => {
+    const customer = await readProfile(context, caller.id);
+    await checkJobLimit(context, customer, { caller, knownJobIds });
+    insertJob(context, jobRef, customer, { ...request, ...estimate, scheduledAt });
+  });
+}
+
+export async function createJob(adapters, caller, { jobId, ...input }) {
+  const jobRef = getJobRef(adapters.firestore, jobId);
+  try {
+    await bookJob(adapters, caller, jobRef, input);
+  } catch (error) {
+    // A repeat fails on the existing job, or sooner if the prices, route or time have changed.
+    if (!isRepeatedRequest(await jobRef.get(), caller.id)) throw error;
+  }
   return { jobId };
 }

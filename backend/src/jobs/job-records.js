@@ -28,6 +28,11 @@ export async function readUnfinishedJobIds({ firestore }, customerId) {
   return jobs.docs.map((job) => job.id);
 }
 
+/** Returns the id of an unfinished job that `user` is a party to, or null. */
+export async function findUnfinishedJobId(context, user) {
+  return user.activeJobId ?? (await readUnfinishedJobIds(context, user.id))[0] ?? null;
+}
+
 /** Returns "customer" or "driver", or throws if `userId` is not a party to `job`. */
 export function requirePartyRole(job, userId) {
   if (job.customerId === userId) return "customer";

@@ -1,8 +1,12 @@
-import { readProfile } from "../accounts/profile.js";
 import { addDuration, getJobRef, getPresenceRef, getUserRef } from "../database.js";
 import { CHAT_RETENTION_MS } from "../domain/limits.js";
 import { getPartyDetails } from "./job-records.js";
-import { closeDriverOffers, closeOfferWindow, OFFER_OUTCOMES, openOfferWindow } from "./offers.js";
+import {
+  closeOffersOnAssignment,
+  closeOfferWindow,
+  OFFER_OUTCOMES,
+  openOfferWindow
+} from "./offers.js";
 
 // Every status change is written here, with all that must change with it.
 // Firestore refuses a read after a write, so callers finish their own reads first.
@@ -31,14 +35,11 @@ export function startSearch(context, job) {
 
 /**
  * Assigns `job` to `driver`, a result of `readAvailableDriver`, and releases any previous driver.
- * `getOfferOutcome(driverId)` ends each pending offer on the job.
+ * `customer` is the current profile. `getOfferOutcome(offer)` ends each pending offer on the job.
  */
-export async function assignDriver(context, job, driver, assignment) {
-  const { agreedPrice, isAutoAssigned, getOfferOutcome } = assignment;
-  const customer = await readProfile(context, job.customerId);
-
-  closeOfferWindow(context, job.id, getOfferOutcome);
-  closeDriverOffers(context, driver.id);
+export function assignDriver(context, job, driver, assignment) {
+  const { customer, agreedPrice, isAutoAssigned, getOfferOutcome } = assignment;
+  closeOffersOnAssignment(context, { jobId: job.id, driverId: driver.id }, getOfferOutcome);
   if (job.driverId) setActiveJob(context, job.driverId, null);
   setActiveJob(context, driver.id, job);
   const { plate, capacity } = driver.vehicle;
@@ -57,8 +58,7 @@ export async function assignDriver(context, job, driver, assignment) {
 export function endJob(context, job, status, fields = {}) {
   if (job.status === "searching") {
     const { jobCancelled, windowClosed } = OFFER_OUTCOMES;
-    const outcome = status === "cancelled" ? jobCancelled : windowClosed;
-    closeOfferWindow(context, job.id, () => outcome);
+    closeOfferWindow(context, job.id, status === "cancelled" ? jobCancelled : windowClosed);
   }
   if (!job.driverId) {
     setJobStatus(context, job, status, { ...fields, endedAt: context.now, nextDeadlineAt: null });

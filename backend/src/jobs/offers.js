@@ -1,6 +1,6 @@
-import { GrpcStatus } from "firebase-admin/firestore";
+import { Filter, GrpcStatus } from "firebase-admin/firestore";
 
-import { addDuration, forEachDocument, getOffersRef } from "../database.js";
+import { addDuration, forEachDocument } from "../database.js";
 import { OFFER_WINDOW_MS } from "../domain/limits.js";
 import { ignoreErrorCode } from "../errors.js";
 import { roundCoordinates } from "./job-records.js";
@@ -18,27 +18,28 @@ export const OFFER_OUTCOMES = {
 };
 
 const getOpenRequestRef = (firestore, jobId) => firestore.doc(`openRequests/${jobId}`);
+const createJobFilter = (jobId) => Filter.where("jobId", "==", jobId);
+const createDriverFilter = (driverId) => Filter.where("driverId", "==", driverId);
 
 /**
- * Ends the pending offers of `offersQuery` after the commit, when the security rules admit no new
- * one, so that the transaction need not lock a query range. An offer that a crash leaves pending
- * is harmless: `acceptOffer` checks the job, the offer window and the driver itself.
+ * Ends the pending offers that match `filter` with `getOutcome(offer)`. It runs after the commit,
+ * when the security rules admit no new one, so that the transaction need not lock a query range.
+ * An offer that a crash leaves pending is harmless: the app lists offers only while their request
+ * is open, and `acceptOffer` checks the job, the offer window and the driver itself.
  */
-function closePendingOffers({ onCommit }, offersQuery, getOutcome) {
+function closePendingOffers({ firestore, onCommit }, filter, getOutcome) {
+  const query = firestore.collectionGroup("offers").where(filter).where("status", "==", "pending");
   // The precondition fails if the offer was withdrawn or closed after the query.
   const closeOffer = (offer) =>
     offer.ref
-      .update(getOutcome(offer.id), { lastUpdateTime: offer.updateTime })
+      .update(getOutcome(offer.data()), { lastUpdateTime: offer.updateTime })
       .catch(ignoreErrorCode(GrpcStatus.FAILED_PRECONDITION));
-  onCommit(() =>
-    forEachDocument(offersQuery.where("status", "==", "pending"), PAGE_SIZE, closeOffer)
-  );
+  onCommit(() => forEachDocument(query, PAGE_SIZE, closeOffer));
 }
 
-/** Expires the pending offers of a driver who has been assigned a job. */
+/** Expires the pending offers of a driver who can no longer take a job. */
 export function closeDriverOffers(context, driverId) {
-  const query = context.firestore.collectionGroup("offers").where("driverId", "==", driverId);
-  closePendingOffers(context, query, () => OFFER_OUTCOMES.driverBusy);
+  closePendingOffers(context, createDriverFilter(driverId), () => OFFER_OUTCOMES.driverBusy);
 }
 
 /**
@@ -64,9 +65,20 @@ export function openOfferWindow({ firestore, transaction, now }, job) {
   return { searchStartedAt: now, nextDeadlineAt: offersCloseAt };
 }
 
-/** Unpublishes the job, and ends each of its pending offers with `getOutcome(driverId)`. */
-export function closeOfferWindow(context, jobId, getOutcome) {
-  const { firestore, transaction } = context;
-  transaction.delete(getOpenRequestRef(firestore, jobId));
-  closePendingOffers(context, getOffersRef(firestore, jobId), getOutcome);
+/** Unpublishes a job that has no driver, and ends its pending offers with `outcome`. */
+export function closeOfferWindow(context, jobId, outcome) {
+  context.transaction.delete(getOpenRequestRef(context.firestore, jobId));
+  closePendingOffers(context, createJobFilter(jobId), () => outcome);
+}
+
+/**
+ * Unpublishes a job that is assigned to `driverId`. Ends each of its pending offers with
+ * `getOutcome(offer)`, and expires those of the driver on other jobs.
+ */
+export function closeOffersOnAssignment(context, { jobId, driverId }, getOutcome) {
+  context.transaction.delete(getOpenRequestRef(context.firestore, jobId));
+  const filter = Filter.or(createJobFilter(jobId), createDriverFilter(driverId));
+  closePendingOffers(context, filter, (offer) =>
+    offer.jobId === jobId ? getOutcome(offer) : OFFER_OUTCOMES.driverBusy
+  );
 }

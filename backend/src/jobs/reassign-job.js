@@ -1,3 +1,4 @@
+import { readProfile } from "../accounts/profile.js";
 import { getJobRef, getMessagesRef, runTransaction } from "../database.js";
 import { requireAvailableDriver } from "../dispatch/driver-availability.js";
 import { findEligibleDrivers } from "../dispatch/nearby-drivers.js";
@@ -27,12 +28,13 @@ export function reassignJob(adapters, _caller, { jobId, driverId }) {
 
     const driver = await requireAvailableDriver(context, driverId, job);
     const messages = await transaction.get(getMessagesRef(firestore, jobId).select());
-    await assignDriver(context, job, driver, {
+    assignDriver(context, job, driver, {
+      customer: await readProfile(context, job.customerId),
       agreedPrice: job.agreedPrice ?? job.estMid,
       isAutoAssigned: false,
       // The new driver's own offer is not accepted: the customer never agreed to its price.
-      getOfferOutcome: (offerDriverId) =>
-        offerDriverId === driverId ? OFFER_OUTCOMES.windowClosed : OFFER_OUTCOMES.otherDriverChosen
+      getOfferOutcome: (offer) =>
+        offer.driverId === driverId ? OFFER_OUTCOMES.windowClosed : OFFER_OUTCOMES.otherDriverChosen
     });
     // In the same transaction, so that the new driver can never read the previous conversation.
     messages.forEach((message) => transaction.delete(message.ref));

@@ -7,7 +7,7 @@ import {
   getTimeAt,
   test
 } from "../../__tests__/helpers/test-backend.js";
-import { getPointNorthOfPickup } from "../../__tests__/helpers/users.js";
+import { createCustomer, getPointNorthOfPickup } from "../../__tests__/helpers/users.js";
 
 vi.mock("firebase-functions/logger");
 
@@ -118,6 +118,25 @@ test("repeating createJob changes nothing, even after a price change", async ({ 
 
   expect(await createJob(backend, job)).toEqual(job);
   expect(await getJob(backend, job)).toEqual(storedJob);
+});
+
+test("a createJob whose route fails succeeds if its repeat made the job", async ({ backend }) => {
+  const request = { customerId: await createCustomer(backend), jobId: crypto.randomUUID() };
+  backend.router.getRoute.mockImplementationOnce(async () => {
+    await createJob(backend, request);
+    throw new Error("timeout");
+  });
+
+  expect(await getOutcome(createJob(backend, request))).toBe("ok");
+});
+
+test("repeating createJob does not publish a cancelled job again", async ({ backend }) => {
+  const job = await createJob(backend);
+  await backend.call("cancelJob", job.customerId, { jobId: job.jobId });
+
+  await createJob(backend, job);
+
+  expect(await backend.getDocumentIds("openRequests")).toEqual([]);
 });
 
 test("createJob refuses the jobId of another customer", async ({ backend }) => {
