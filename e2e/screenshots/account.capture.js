@@ -28,8 +28,7 @@ test("sign-up", async ({ openApp, capture, t }) => {
 
 test("profile", async ({ users, openApp, capture, t, samples }) => {
   const customer = await users.createCustomer({
-    name: samples.customer,
-    email: `layla.${randomUUID().slice(0, 4)}@example.com`
+    name: samples.customer
   });
   const app = await openApp(customer);
   await app.tapTab(t("tabs.profile"));

@@ -1,3 +1,5 @@
+import { SERVICE_AREA } from "@shayyal/backend/domain/service-area";
+
 import { createAssignedJob } from "../support/backend.js";
 import { failService, stallService, test } from "./fixtures.js";
 
@@ -83,8 +85,8 @@ test("no location and no network", async ({ users, openApp, capture, t, samples 
   await app.setDevice({ locationAccess: "precise", position: null });
   await app.tapButton(t("common.back"));
   await capture(app, "home-no-fix", t("location.problem.noFix"));
-  await app.restart();
-  await app.getText(t("home.question")).waitFor();
+  await app.setDevice({ position: SERVICE_AREA.center });
+  await app.tapButton(t("common.tryAgain"));
   await app.setOffline(true);
   await capture(app, "home-offline", t("offline.banner"));
 });

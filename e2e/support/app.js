@@ -55,16 +55,17 @@ export class App {
     return this.page.evaluate(() => window.shayyal.deviceStore.getState().openedLinks);
   }
 
-  /** Returns `{alerts, receivedCount}`: the pushes that were shown, and how many arrived. */
-  getPushState() {
-    return this.page.evaluate(() => window.shayyal.adapters.push.alertStore.getState());
+  /** Returns the pushes that the phone has shown. */
+  getAlerts() {
+    return this.page.evaluate(() => window.shayyal.adapters.push.alertStore.getState().alerts);
   }
 
-  tapLastAlert() {
-    return this.page.evaluate(() => {
-      const { alertStore, openAlert } = window.shayyal.adapters.push;
-      openAlert(alertStore.getState().alerts.at(-1));
-    });
+  async tapAlert(body) {
+    const alert = (await this.getAlerts()).find((shownAlert) => shownAlert.body === body);
+    await this.page.evaluate(
+      (tappedAlert) => window.shayyal.adapters.push.openAlert(tappedAlert),
+      alert
+    );
   }
 
   getTapCount() {

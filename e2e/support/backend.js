@@ -57,7 +57,7 @@ export function createUserFactory(language) {
   const clients = [];
 
   async function createUser(profile) {
-    const id = randomUUID();
+    const id = `${profile.role}-${randomUUID().slice(0, 8)}`;
     await createAccount({ id, language, ...profile });
     clients.push(await createClient(id));
     return clients.at(-1);

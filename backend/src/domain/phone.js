@@ -1,4 +1,5 @@
-import { parsePhoneNumberFromString } from "libphonenumber-js/min";
+// The es6 entry omits the transpiler helpers that the default one repeats in each module.
+import { parsePhoneNumberFromString } from "libphonenumber-js/min/es6";
 
 import { MAX_PHONE_INPUT_LENGTH } from "./limits.js";
 import { SERVICE_AREA } from "./service-area.js";

@@ -1,5 +1,7 @@
 import * as Linking from "expo-linking";
-import { Platform, Share } from "react-native";
+import { Alert, Platform, Share } from "react-native";
+
+import { i18n } from "@/i18n";
 
 function openLocationSettings() {
   // iOS has no public link to the system-wide switch.
@@ -9,7 +11,7 @@ function openLocationSettings() {
 }
 
 export const linking = {
-  openUrl: (url) => Linking.openURL(url),
+  openUrl: (url) => Linking.openURL(url).catch(() => Alert.alert(i18n.t("errors.no_app_for_link"))),
   openSettings: () => Linking.openSettings(),
   openLocationSettings,
   shareText: (message) => Share.share({ message })

@@ -2,14 +2,18 @@ import { ACTIVE_PRESENCE_INTERVAL_MS } from "@shayyal/backend/domain/limits";
 import * as Location from "expo-location";
 import * as TaskManager from "expo-task-manager";
 import pTimeout from "p-timeout";
+import { Platform } from "react-native";
 
 const TASK_NAME = "driver-location";
 const FIX_TIMEOUT_MS = 12_000;
+const UPDATE_TIMEOUT_MS = 30_000;
 const WATCH_RESTART_DELAY_MS = 3000;
 const LAST_KNOWN_OPTIONS = { maxAge: 30_000, requiredAccuracy: 50 };
+// Android's accuracy dialog resumes the app when it closes, which would open it again.
+const FIX_OPTIONS = { accuracy: Location.Accuracy.High, mayShowUserSettingsDialog: false };
 // A distanceInterval of 0 keeps Android reporting while the truck is parked.
 const UPDATE_OPTIONS = {
-  accuracy: Location.Accuracy.High,
+  ...FIX_OPTIONS,
   timeInterval: ACTIVE_PRESENCE_INTERVAL_MS,
   distanceInterval: 0
 };
@@ -25,8 +29,8 @@ function toPosition({ coords }) {
 }
 
 async function toAccess(permission) {
-  if (permission.status === "undetermined") return "undetermined";
-  if (!permission.granted) return "denied";
+  // After "Only this time", Android reports the status "denied" but can ask again.
+  if (!permission.granted) return permission.canAskAgain ? "undetermined" : "denied";
   if (!(await Location.hasServicesEnabledAsync())) return "disabled";
   const isApproximate =
     permission.ios?.accuracy === "reduced" || permission.android?.accuracy === "coarse";
@@ -36,26 +40,34 @@ async function toAccess(permission) {
 async function getPosition() {
   const lastKnown = await Location.getLastKnownPositionAsync(LAST_KNOWN_OPTIONS);
   if (lastKnown) return toPosition(lastKnown);
-  const fix = Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High });
+  const fix = Location.getCurrentPositionAsync(FIX_OPTIONS);
   return toPosition(await pTimeout(fix, { milliseconds: FIX_TIMEOUT_MS }));
 }
 
 function watchPosition(onPosition, onFixLost) {
   let subscriptionPromise;
   let restartTimer;
+  let silenceTimer;
   let isStopped = false;
+
+  function handleUpdate(update) {
+    onPosition(toPosition(update));
+    // Android reports a lost fix only by silence. On iOS, silence can also mean parked.
+    clearTimeout(silenceTimer);
+    if (Platform.OS === "android") silenceTimer = setTimeout(onFixLost, UPDATE_TIMEOUT_MS);
+  }
 
   function subscribe() {
     subscriptionPromise = Location.watchPositionAsync(
-      // The dialog would reopen on each restart.
-      { ...UPDATE_OPTIONS, mayShowUserSettingsDialog: false },
-      (update) => onPosition(toPosition(update)),
+      UPDATE_OPTIONS,
+      handleUpdate,
       scheduleRestart
     ).catch(scheduleRestart);
   }
 
   function unsubscribe() {
     clearTimeout(restartTimer);
+    clearTimeout(silenceTimer);
     subscriptionPromise.then((subscription) => subscription?.remove());
   }
 

@@ -1,13 +1,7 @@
-import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { IconButton } from "@/components/icon-button";
-
-/** Goes back, or home when a link opened this screen first. */
-export function navigateBack() {
-  if (router.canGoBack()) router.back();
-  else router.replace("/");
-}
+import { navigateBack } from "@/components/navigation";
 
 export function BackButton() {
   const { t } = useTranslation();

@@ -2,7 +2,7 @@ import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
 import { ActivityIndicator, View } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 
-import { CountBadge } from "@/components/count-badge";
+import { CountBadge, formatUnreadHint } from "@/components/count-badge";
 import { GradientFill } from "@/components/gradient-fill";
 import { Icon } from "@/components/icon";
 import { Text } from "@/components/text";
@@ -54,6 +54,7 @@ export function Button({
       <Animated.View style={[scaleStyle, { flexGrow: 1, borderRadius: radii.control, boxShadow }]}>
         <Touchable
           aria-label={label}
+          accessibilityHint={formatUnreadHint(badgeCount)}
           aria-busy={isBusy}
           disabled={isUnavailable || isBusy}
           onPress={handlePress}

@@ -1,12 +1,12 @@
+import { useMutation } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { useMutation } from "@tanstack/react-query";
 
-import { navigateBack } from "@/components/back-button";
 import { Button } from "@/components/button";
 import { DiscardGuard } from "@/components/discard-guard";
 import { ErrorBanner } from "@/components/error-banner";
+import { navigateBack } from "@/components/navigation";
 import { Screen } from "@/components/screen";
 import { ScreenHeader } from "@/components/screen-header";
 

@@ -1,4 +1,4 @@
-import { CountBadge } from "@/components/count-badge";
+import { CountBadge, formatUnreadHint } from "@/components/count-badge";
 import { Icon } from "@/components/icon";
 import { Touchable } from "@/components/touchable";
 
@@ -6,6 +6,7 @@ export function IconButton({ icon, label, color, badgeCount, onPress }) {
   return (
     <Touchable
       aria-label={label}
+      accessibilityHint={formatUnreadHint(badgeCount)}
       onPress={() => onPress()}
       className="h-target w-target items-center justify-center rounded-full border border-border bg-overlay"
     >

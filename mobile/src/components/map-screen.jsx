@@ -9,10 +9,12 @@ import { IconButton } from "@/components/icon-button";
 import { KeyboardArea } from "@/components/keyboard-area";
 import { OfflineBanner } from "@/components/offline-banner";
 import { SheetSurface } from "@/components/sheet-surface";
+import { useIsKeyboardVisible } from "@/components/use-is-keyboard-visible";
 import { motion } from "@/design/tokens";
 import { usePageInsets } from "@/design/use-page-insets";
 import { useLanguage } from "@/i18n/use-language";
 
+const MIN_MAP_HEIGHT = 128;
 const LIST_SHEET_HEIGHT = { regular: "62%", compact: "72%" };
 
 /**
@@ -36,6 +38,7 @@ export function MapScreen({
   const { language } = useLanguage();
   const { MapView } = getAdapters();
   const { top, gutter, isCompact } = usePageInsets();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const [headerHeight, setHeaderHeight] = useState(0);
   const [sheetHeight, setSheetHeight] = useState(0);
   const [isCollapsed, setIsCollapsed] = useState(false);
@@ -79,7 +82,11 @@ export function MapScreen({
           {header}
           <OfflineBanner />
         </View>
-        <View pointerEvents="box-none" className="min-h-20 grow items-center justify-center">
+        <View
+          pointerEvents="box-none"
+          className="grow items-center justify-center"
+          style={{ minHeight: isKeyboardVisible || hasList ? 0 : MIN_MAP_HEIGHT }}
+        >
           {mapOverlay}
           {hasPanned || onRecenter ? (
             <View className="absolute bottom-7" style={{ end: gutter }}>

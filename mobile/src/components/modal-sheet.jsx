@@ -1,3 +1,4 @@
+import { useIsFocused } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { Modal, Pressable, View } from "react-native";
 
@@ -11,6 +12,8 @@ import { usePageInsets } from "@/design/use-page-insets";
 export function ModalSheet({ title, body, footer, onClose, children }) {
   const { t } = useTranslation();
   const { top } = usePageInsets();
+  // A push or an assignment can open another screen, which the sheet must not cover.
+  const isFocused = useIsFocused();
   const closeSheet = () => onClose();
   const handle = {
     label: t("common.close"),
@@ -18,7 +21,7 @@ export function ModalSheet({ title, body, footer, onClose, children }) {
     onSwipe: (isDownward) => isDownward && closeSheet()
   };
   const header = (
-    <View className="gap-1">
+    <View className="gap-1 pb-1 pt-1">
       <Text role="heading" variant="heading">
         {title}
       </Text>
@@ -28,6 +31,7 @@ export function ModalSheet({ title, body, footer, onClose, children }) {
 
   return (
     <Modal
+      visible={isFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

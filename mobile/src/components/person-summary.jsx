@@ -20,7 +20,7 @@ export function PersonSummary({ person, photoUrl, detail, children }) {
           <View className="pt-[3px]">
             <Icon name="star" size={14} color="warning" isFilled />
           </View>
-          <Text variant="caption" tone="secondary" numberOfLines={2} className="shrink">
+          <Text variant="caption" tone="secondary" className="shrink">
             {joinParts([formatRating(person), detail])}
           </Text>
         </View>

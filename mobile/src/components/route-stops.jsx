@@ -8,8 +8,8 @@ function Stop({ stop, isPickup = false }) {
   const { title, caption, isPlaceholder, onPress } = stop;
   const Container = onPress ? Touchable : View;
   return (
-    <Container onPress={onPress} className="flex-row gap-3">
-      <View className="w-2.5 items-center pt-[7px]">
+    <Container onPress={onPress} className="flex-row gap-2.5">
+      <View className="w-[18px] items-center pt-[7px]">
         <View
           className={`h-2.5 w-2.5 ${isPickup ? "rounded-full bg-cyan" : "rounded-[3px] bg-violet"}`}
         />

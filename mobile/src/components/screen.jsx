@@ -1,8 +1,9 @@
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 
 import { GradientFill } from "@/components/gradient-fill";
 import { KeyboardArea } from "@/components/keyboard-area";
 import { OfflineBanner } from "@/components/offline-banner";
+import { ScrollArea } from "@/components/scroll-area";
 import { usePageInsets } from "@/design/use-page-insets";
 
 /**
@@ -30,11 +31,11 @@ export function Screen({
             <OfflineBanner message={offlineMessage} />
           </View>
           {isScrollable ? (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow">
+            <ScrollArea contentContainerClassName="grow">
               <View className="grow gap-4 pb-3 pt-1" style={gutterStyle}>
                 {children}
               </View>
-            </ScrollView>
+            </ScrollArea>
           ) : (
             <View className="flex-1 gap-3" style={gutterStyle}>
               {children}

@@ -1,7 +1,8 @@
-import { Pressable, ScrollView, View } from "react-native";
+import { Pressable, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
 import { GradientFill } from "@/components/gradient-fill";
+import { ScrollArea } from "@/components/scroll-area";
 import { usePageInsets } from "@/design/use-page-insets";
 
 const SWIPE_ACTIVATION_DISTANCE = 12;
@@ -43,9 +44,7 @@ export function SheetSurface({ handle, header, footer, hasTabBar, isScrollable =
           {header}
         </View>
       </GestureDetector>
-      {children && isScrollable ? (
-        <ScrollView keyboardShouldPersistTaps="handled">{content}</ScrollView>
-      ) : null}
+      {children && isScrollable ? <ScrollArea>{content}</ScrollArea> : null}
       {children && !isScrollable ? content : null}
       {footer ? (
         <View className="gap-2" style={gutterStyle}>

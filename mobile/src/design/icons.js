@@ -24,11 +24,9 @@ import HeadsetIcon from "lucide-react-native/icons/headset";
 import HospitalIcon from "lucide-react-native/icons/hospital";
 import HourglassIcon from "lucide-react-native/icons/hourglass";
 import HouseIcon from "lucide-react-native/icons/house";
-import ImageIcon from "lucide-react-native/icons/image";
 import InboxIcon from "lucide-react-native/icons/inbox";
 import InfoIcon from "lucide-react-native/icons/info";
 import LandmarkIcon from "lucide-react-native/icons/landmark";
-import LifeBuoyIcon from "lucide-react-native/icons/life-buoy";
 import LocateFixedIcon from "lucide-react-native/icons/locate-fixed";
 import LocateOffIcon from "lucide-react-native/icons/locate-off";
 import LockIcon from "lucide-react-native/icons/lock";
@@ -93,11 +91,9 @@ export const ICONS = {
   hospital: HospitalIcon,
   hourglass: HourglassIcon,
   house: HouseIcon,
-  image: ImageIcon,
   inbox: InboxIcon,
   info: InfoIcon,
   landmark: LandmarkIcon,
-  "life-buoy": LifeBuoyIcon,
   "locate-fixed": LocateFixedIcon,
   "locate-off": LocateOffIcon,
   lock: LockIcon,

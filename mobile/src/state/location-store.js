@@ -1,13 +1,20 @@
+import { STALE_POSITION_AGE_MS } from "@shayyal/backend/domain/limits";
 import { create } from "zustand";
 
 import { getAdapters } from "@/adapters/registry";
 
 /** `access` is "undetermined", "denied", "disabled", "approximate" or "precise"; null until read. */
-export const useLocationStore = create(() => ({ access: null, position: null, isFixLost: false }));
+export const useLocationStore = create(() => ({
+  access: null,
+  position: null,
+  positionTimeMs: 0,
+  isFixLost: false
+}));
 
 export function setPosition({ lat, lng, heading }) {
   useLocationStore.setState(({ position }) => ({
     position: { lat, lng, heading: heading ?? position?.heading ?? 0 },
+    positionTimeMs: Date.now(),
     isFixLost: false
   }));
 }
@@ -34,6 +41,10 @@ export async function refreshLocationAccess({ canPrompt = false } = {}) {
 
 /** Reads the permission and then one position. */
 export async function locateDevice(options) {
+  // An old position must not become the pickup while the new fix is pending.
+  if (Date.now() - useLocationStore.getState().positionTimeMs > STALE_POSITION_AGE_MS) {
+    useLocationStore.setState({ position: null });
+  }
   const access = await refreshLocationAccess(options);
   if (access !== "precise" && access !== "approximate") return;
   await getAdapters().location.getPosition().then(setPosition, markFixLost);

@@ -35,8 +35,7 @@ const MAP_OPTIONS = {
 const FILL_STYLE = { position: "absolute", top: 0, right: 0, bottom: 0, left: 0 };
 const NOTE_STYLE = {
   position: "absolute",
-  left: "50%",
-  transform: "translateX(-50%)",
+  left: 12,
   padding: "1px 8px",
   borderRadius: 10,
   whiteSpace: "nowrap",

@@ -94,11 +94,12 @@ export function MapView({
         onPanDrag={handleUserPan}
         onDoublePress={handleUserPan}
       >
-        {route?.length > 1 && <RouteLine points={route} isApproximate={isRouteApproximate} />}
         {markers.map((marker) => (
           <PinMarker key={marker.id} marker={marker} isHidden={marker.id === draggedMarkerId} />
         ))}
         {driverPosition && <DriverMarker store={driverPosition} />}
+        {/* Last, because it loads last: the version in Expo Go loses children after an insert. */}
+        {route?.length > 1 && <RouteLine points={route} isApproximate={isRouteApproximate} />}
       </NativeMapView>
       {draggableMarkers.map((marker) => (
         <PinDragHandle

@@ -18,7 +18,7 @@ const MINOR_STREETS = [
 ].join("");
 const MAJOR_STREETS =
   "M-10 236C70 252 130 226 196 222M196-10C178 70 214 140 196 222S214 380 204 490";
-const ROUTE = "M330 150C300 156 286 176 262 190S214 208 196 222S176 268 150 290S112 316 104 340";
+const ROUTE = "M330 184C300 182 286 200 262 202S214 208 196 222S176 268 150 290S112 316 104 340";
 
 /** A decorative street map with a route, which fades into the page background. */
 export function StreetBackdrop() {
@@ -44,7 +44,7 @@ export function StreetBackdrop() {
       <Circle cx={104} cy={340} r={8} fill={colors.cyan} stroke={colors.primary} strokeWidth={3} />
       <Circle
         cx={330}
-        cy={150}
+        cy={184}
         r={10}
         fill={colors.violet}
         stroke={colors.primary}

@@ -9,25 +9,48 @@ import { useOutboxStore } from "@/state/outbox-store";
 import { useProfile } from "@/state/session-store";
 import { signOutUser } from "@/sync/sign-out";
 
-function BlockedByJobSheet({ jobId, body, onClose }) {
+/** Confirms `action` or, while there is a `blockingJob`, explains and links to that job. */
+function AccountActionSheet({
+  action,
+  title,
+  body,
+  confirmLabel,
+  blockingJob,
+  blockedBody,
+  onClose
+}) {
   const { t } = useTranslation();
   const { role } = useProfile();
+  const { mutate, isPending, error } = useMutation({ mutationFn: action });
 
   function openJob() {
     onClose();
-    router.navigate(role === "driver" ? "/driver/job" : `/tracking/${jobId}`);
+    router.navigate(role === "driver" ? "/driver/job" : `/tracking/${blockingJob.id}`);
   }
 
+  if (blockingJob) {
+    const confirm = {
+      variant: "primary",
+      requiresNetwork: false,
+      label: t("profile.openJob"),
+      onPress: openJob
+    };
+    return (
+      <ConfirmationSheet
+        title={t("profile.blockedTitle")}
+        body={blockedBody}
+        confirm={confirm}
+        onClose={onClose}
+      />
+    );
+  }
+  const confirm = { label: confirmLabel, isBusy: isPending, onPress: mutate };
   return (
     <ConfirmationSheet
-      title={t("profile.blockedTitle")}
+      title={title}
       body={body}
-      confirm={{
-        variant: "primary",
-        requiresNetwork: false,
-        label: t("profile.openJob"),
-        onPress: openJob
-      }}
+      confirm={confirm}
+      error={error}
       onClose={onClose}
     />
   );
@@ -40,23 +63,14 @@ export function SignOutSheet({ onClose }) {
   const hasUnsentMessages = useOutboxStore((state) =>
     state.messages.some(({ status }) => status === "waiting")
   );
-  const signOut = useMutation({ mutationFn: signOutUser });
-
-  if (role === "driver" && unfinishedJob) {
-    return (
-      <BlockedByJobSheet
-        jobId={unfinishedJob.id}
-        body={t("profile.signOutBlocked")}
-        onClose={onClose}
-      />
-    );
-  }
   return (
-    <ConfirmationSheet
+    <AccountActionSheet
+      action={signOutUser}
       title={t("profile.signOutTitle")}
       body={hasUnsentMessages ? t("profile.signOutUnsent") : t("profile.signOutBody")}
-      confirm={{ label: t("profile.signOut"), isBusy: signOut.isPending, onPress: signOut.mutate }}
-      error={signOut.error}
+      confirmLabel={t("profile.signOut")}
+      blockingJob={role === "driver" ? unfinishedJob : undefined}
+      blockedBody={t("profile.signOutBlocked")}
       onClose={onClose}
     />
   );
@@ -65,23 +79,14 @@ export function SignOutSheet({ onClose }) {
 export function DeleteAccountSheet({ onClose }) {
   const { t } = useTranslation();
   const [unfinishedJob] = useUnfinishedJobs();
-  const deletion = useMutation({ mutationFn: deleteAccount });
-
-  if (unfinishedJob) {
-    return (
-      <BlockedByJobSheet jobId={unfinishedJob.id} body={t("errors.active_job")} onClose={onClose} />
-    );
-  }
   return (
-    <ConfirmationSheet
+    <AccountActionSheet
+      action={deleteAccount}
       title={t("profile.deleteTitle")}
       body={t("profile.deleteBody")}
-      confirm={{
-        label: t("profile.deleteConfirm"),
-        isBusy: deletion.isPending,
-        onPress: deletion.mutate
-      }}
-      error={deletion.error}
+      confirmLabel={t("profile.deleteConfirm")}
+      blockingJob={unfinishedJob}
+      blockedBody={t("errors.active_job")}
       onClose={onClose}
     />
   );

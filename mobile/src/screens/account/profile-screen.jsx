@@ -26,7 +26,7 @@ const PRIVACY_LINK = { path: "/privacy", icon: "shield", titleKey: "privacy.titl
 const LINKS_BY_ROLE = {
   customer: [
     { path: "/address/saved", icon: "house", titleKey: "address.savedTitle" },
-    { path: "/roadside-help", icon: "life-buoy", titleKey: "roadside.title" },
+    { path: "/roadside-help", icon: "siren", titleKey: "roadside.title" },
     SUPPORT_LINK,
     PRIVACY_LINK
   ],
@@ -55,7 +55,7 @@ export function ProfileScreen() {
           <IconButton
             icon="pencil-line"
             label={t("profile.edit")}
-            onPress={() => router.push("/edit-profile")}
+            onPress={() => router.navigate("/edit-profile")}
           />
         </PersonSummary>
         <Divider />
@@ -76,7 +76,7 @@ export function ProfileScreen() {
                 <CountBadge count={unreadCount} />
               ) : undefined
             }
-            onPress={() => router.push(link.path)}
+            onPress={() => router.navigate(link.path)}
           />
         ))}
       </Card>

@@ -61,7 +61,7 @@ function AgentJob({ job }) {
               icon="user-round-cog"
               label={job.driverId ? t("agent.reassign") : t("agent.assign")}
               requiresNetwork
-              onPress={() => router.push(`/reassign/${job.id}`)}
+              onPress={() => router.navigate(`/reassign/${job.id}`)}
             />
           )}
           <CancelJobButton job={job} />

@@ -20,7 +20,7 @@ import { getServerTimeMs, useClockValue } from "@/state/server-clock";
 function AgentJobCard({ job, stuckReason }) {
   const { t } = useTranslation();
   return (
-    <JobCard job={job} onPress={() => router.push(`/dispatch/${job.id}`)}>
+    <JobCard job={job} onPress={() => router.navigate(`/dispatch/${job.id}`)}>
       <IconText
         icon="user"
         variant="caption"

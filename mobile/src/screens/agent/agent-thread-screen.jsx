@@ -5,9 +5,9 @@ import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { callFunction } from "@/api/requests";
-import { navigateBack } from "@/components/back-button";
 import { ConfirmationSheet } from "@/components/confirmation-sheet";
 import { IconButton } from "@/components/icon-button";
+import { navigateBack } from "@/components/navigation";
 import { PendingScreen } from "@/components/pending-screen";
 import { ScreenHeader } from "@/components/screen-header";
 import { joinParts } from "@/i18n/format";
@@ -72,7 +72,7 @@ function AgentThread({ thread }) {
         jobId={thread.jobId}
         action={{
           label: t("agent.openJob"),
-          onPress: () => router.push(`/dispatch/${thread.jobId}`)
+          onPress: () => router.navigate(`/dispatch/${thread.jobId}`)
         }}
       />
     </>

@@ -4,11 +4,11 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { callFunction } from "@/api/requests";
-import { navigateBack } from "@/components/back-button";
 import { Button } from "@/components/button";
 import { Card } from "@/components/card";
 import { CardList } from "@/components/card-list";
 import { ConfirmationSheet } from "@/components/confirmation-sheet";
+import { navigateBack } from "@/components/navigation";
 import { PendingState } from "@/components/pending-state";
 import { PersonSummary } from "@/components/person-summary";
 import { Screen } from "@/components/screen";

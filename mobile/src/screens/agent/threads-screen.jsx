@@ -35,7 +35,7 @@ function ThreadCard({ thread }) {
   return (
     <Card
       testID={thread.id}
-      onPress={() => router.push(`/threads/${thread.id}`)}
+      onPress={() => router.navigate(`/threads/${thread.id}`)}
       className="gap-2.5"
     >
       <View className="flex-row items-center gap-3">

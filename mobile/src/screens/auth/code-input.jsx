@@ -7,7 +7,8 @@ import { Text } from "@/components/text";
 import { TextInput } from "@/components/text-input";
 
 // Transparent text, not zero opacity: iOS sends no touches, and so no paste menu, to an invisible view.
-const OVERLAY_STYLE = { ...StyleSheet.absoluteFill, color: "transparent" };
+// Android reads the colour "transparent" as unset, and would draw the text in black.
+const OVERLAY_STYLE = { ...StyleSheet.absoluteFill, color: "rgba(255, 255, 255, 0)" };
 
 /** One real input over a row of digit boxes, so that paste and autofill fill the whole code. */
 export function CodeInput({ value, hasError, onChange }) {

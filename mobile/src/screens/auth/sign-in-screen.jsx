@@ -1,7 +1,7 @@
 import { emailSchema } from "@shayyal/backend/domain/field-schemas";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { Keyboard, View } from "react-native";
 import { z } from "zod/v3";
 
 import { getErrorReason } from "@/api/requests";
@@ -21,7 +21,9 @@ import { useCodeRequest } from "@/screens/auth/use-code-request";
 const formSchema = z.object({ email: emailSchema });
 
 function openCodeScreen(email) {
-  router.push({ pathname: "/verify-code", params: { email } });
+  // Android tells a new screen about the keyboard only when it opens again.
+  Keyboard.dismiss();
+  router.navigate({ pathname: "/verify-code", params: { email } });
 }
 
 export function SignInScreen() {
@@ -75,7 +77,11 @@ export function SignInScreen() {
             isBusy={codeRequest.isPending}
             onPress={submitEmail}
           />
-          <Touchable role="link" onPress={() => router.push("/privacy")} className="justify-center">
+          <Touchable
+            role="link"
+            onPress={() => router.navigate("/privacy")}
+            className="justify-center"
+          >
             <Text variant="caption" tone="tertiary" isCentered>
               {t("signIn.privacyNotice")}{" "}
               <Text variant="captionLabel" tone="cyan">

@@ -12,6 +12,7 @@ import { useLanguage } from "@/i18n/use-language";
 import { removeQueuedMessage } from "@/state/outbox-store";
 
 const FIRST_LETTER = /[A-Za-z\u0621-\u064A]/;
+const TAIL_RADIUS = 6;
 const TICKS = {
   waiting: { name: "clock", color: "secondary" },
   sent: { name: "check", color: "secondary" },
@@ -24,8 +25,8 @@ export function getTextDirection(text) {
 }
 
 function getBubbleClass(isOwn, status) {
-  if (!isOwn) return "rounded-es-md bg-raised";
-  return status === "failed" ? "rounded-ee-md bg-danger/20" : "rounded-ee-md bg-indigo";
+  if (!isOwn) return "bg-raised";
+  return status === "failed" ? "bg-danger/20" : "bg-indigo";
 }
 
 /** `message` is a stored message, or a queued one, which has a `status` and no `sentAt`. */
@@ -51,7 +52,14 @@ export const MessageBubble = memo(function MessageBubble({ message, isOwn, start
             onPress={() => removeQueuedMessage(message.id)}
           />
         )}
-        <View className={`max-w-[80%] rounded-[18px] px-3.5 py-2 ${getBubbleClass(isOwn, status)}`}>
+        <View
+          className={`max-w-[80%] rounded-[18px] px-3.5 py-2 ${getBubbleClass(isOwn, status)}`}
+          style={
+            isOwn
+              ? { borderBottomEndRadius: TAIL_RADIUS }
+              : { borderBottomStartRadius: TAIL_RADIUS }
+          }
+        >
           <View dir={direction} style={{ direction }}>
             <Text selectable>{text}</Text>
           </View>

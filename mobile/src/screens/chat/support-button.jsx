@@ -7,7 +7,7 @@ import { useUnreadCount } from "@/state/chat-store";
 import { useProfile } from "@/state/session-store";
 
 export function openSupport(jobId) {
-  router.push({ pathname: "/support", params: jobId ? { jobId } : {} });
+  router.navigate({ pathname: "/support", params: jobId ? { jobId } : {} });
 }
 
 export function useUnreadSupportCount() {

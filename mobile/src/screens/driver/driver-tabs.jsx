@@ -1,8 +1,8 @@
-import { router } from "expo-router";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
 import { FloatingTabs } from "@/components/floating-tabs";
+import { navigateWithoutDuplicate } from "@/components/navigation";
 import { useUnreadSupportCount } from "@/screens/chat/support-button";
 import { LocationBlocker } from "@/screens/driver/location-blocker";
 import { usePushNavigation } from "@/screens/root/use-push-navigation";
@@ -13,9 +13,7 @@ import { useActiveJob } from "@/state/job-cache";
 /** Shows the Job tab at start-up with a job, on a new assignment, and when the job ends. */
 function useJobTabFocus(currentJobId, isJobActive) {
   useEffect(() => {
-    if (!currentJobId) return;
-    if (router.canDismiss()) router.dismissAll();
-    router.navigate("/driver/job");
+    if (currentJobId) navigateWithoutDuplicate("/driver/job");
   }, [currentJobId, isJobActive]);
 }
 

@@ -36,7 +36,7 @@ export function CompletedJob({ job, header, hasTabBar, onDone }) {
 
   return (
     <Screen header={header} hasTabBar={hasTabBar} footer={footer}>
-      <View className="items-center">
+      <View className="grow items-center justify-center">
         {!isCompact && <ServiceArt service={job.service} width={120} />}
         <Text role="heading" variant="subheading" tone="success" className="mt-1">
           {t("completed.title")}

@@ -82,7 +82,7 @@ function JobDetail({ job }) {
           <ListRow
             icon="message-circle"
             title={t("job.chat")}
-            onPress={() => router.push(`/chat/${job.id}`)}
+            onPress={() => router.navigate(`/chat/${job.id}`)}
           />
         ) : null}
         <ListRow icon="headset" title={t("support.aboutJob")} onPress={() => openSupport(job.id)} />

@@ -15,7 +15,7 @@ function getSectionName(job) {
 }
 
 function openJob(job) {
-  router.push(isFinishedStatus(job.status) ? `/jobs/${job.id}` : `/tracking/${job.id}`);
+  router.navigate(isFinishedStatus(job.status) ? `/jobs/${job.id}` : `/tracking/${job.id}`);
 }
 
 /** Lists `unfinishedJobs`, active before scheduled, and then the user's history by page. */

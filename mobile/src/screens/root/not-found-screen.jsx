@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
-import { navigateBack } from "@/components/back-button";
 import { Button } from "@/components/button";
+import { navigateBack } from "@/components/navigation";
 import { Screen } from "@/components/screen";
 import { StateMessage } from "@/components/state-message";
 

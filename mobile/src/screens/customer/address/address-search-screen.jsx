@@ -110,7 +110,7 @@ export function AddressSearchScreen() {
         <ListRow
           icon="map"
           title={t("address.chooseOnMap")}
-          onPress={() => router.push({ pathname: "/address/pin", params: { target } })}
+          onPress={() => router.navigate({ pathname: "/address/pin", params: { target } })}
         />
         {position && deferredQuery === "" ? (
           <ListRow

@@ -21,7 +21,7 @@ export const createStop = ({ lat, lng }) => ({
 
 /** `target` is "pickup", "drop", or the id of a saved address. */
 export function openAddressSearch(target) {
-  router.push({ pathname: "/address/search", params: { target } });
+  router.navigate({ pathname: "/address/search", params: { target } });
 }
 
 /** Returns the point that distances in search results are measured from. */

@@ -50,7 +50,12 @@ function PriceHeadline({ service, estimate }) {
         <Text variant="caption" tone="tertiary">
           {estimate?.isApproximate ? t("estimate.approximateTitle") : t("estimate.title")}
         </Text>
-        <Text role="heading" variant={isCompact || isLongPrice || !estimate ? "title" : "display"}>
+        <Text
+          role="heading"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          variant={isCompact || isLongPrice || !estimate ? "title" : "display"}
+        >
           {estimate
             ? formatPriceRange(estimate.estMin, estimate.estMax)
             : t("estimate.calculating")}

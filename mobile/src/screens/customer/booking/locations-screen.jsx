@@ -62,7 +62,7 @@ export function LocationsScreen() {
 
   function confirmLocations() {
     updateDraft({ pickup, details: DETAILS_SCHEMAS[service].parse(details) });
-    router.push("/booking/estimate");
+    router.navigate("/booking/estimate");
   }
 
   function getNextAction() {

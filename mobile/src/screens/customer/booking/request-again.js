@@ -10,5 +10,5 @@ export function startDraftFromJob(job) {
 /** Opens a fresh estimate for the trip of a past `job`. */
 export function requestAgain(job) {
   startDraftFromJob(job);
-  router.push("/booking/estimate");
+  router.navigate("/booking/estimate");
 }

@@ -11,7 +11,7 @@ export function useJobCreation() {
     onSuccess({ jobId }) {
       markDraftSent();
       router.dismissTo("/customer");
-      router.push(`/tracking/${jobId}`);
+      router.navigate(`/tracking/${jobId}`);
     }
   });
 }

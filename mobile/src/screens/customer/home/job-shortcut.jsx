@@ -30,7 +30,7 @@ export function JobShortcut({ currentJob }) {
           title={t("home.currentJob", { status: t(`status.${job.status}`) })}
           subtitle={subtitle}
           trailing={unreadCount > 0 ? <CountBadge count={unreadCount} /> : undefined}
-          onPress={() => router.push(`/tracking/${job.id}`)}
+          onPress={() => router.navigate(`/tracking/${job.id}`)}
         />
       ) : (
         <ListRow

@@ -37,7 +37,7 @@ function useJobResume(jobId) {
 
 function startBooking(service) {
   selectService(service);
-  router.push("/booking/locations");
+  router.navigate("/booking/locations");
 }
 
 export function RequestHomeScreen() {
@@ -64,9 +64,9 @@ export function RequestHomeScreen() {
       header={
         <BrandHeader>
           <IconButton
-            icon="life-buoy"
+            icon="siren"
             label={t("roadside.title")}
-            onPress={() => router.push("/roadside-help")}
+            onPress={() => router.navigate("/roadside-help")}
           />
           <SupportButton />
         </BrandHeader>

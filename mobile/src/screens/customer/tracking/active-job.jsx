@@ -79,7 +79,7 @@ export function ActiveJob({ job }) {
               icon="message-circle"
               label={t("job.chat")}
               badgeCount={unreadCount}
-              onPress={() => router.push(`/chat/${job.id}`)}
+              onPress={() => router.navigate(`/chat/${job.id}`)}
             />
             <Button
               className="flex-1"

@@ -2,9 +2,9 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { getErrorReason } from "@/api/requests";
-import { navigateBack } from "@/components/back-button";
 import { Button } from "@/components/button";
 import { ErrorBanner } from "@/components/error-banner";
+import { navigateBack } from "@/components/navigation";
 import { Screen } from "@/components/screen";
 import { StateMessage } from "@/components/state-message";
 import { useAnnouncement } from "@/components/use-announcement";

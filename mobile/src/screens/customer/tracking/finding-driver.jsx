@@ -44,7 +44,9 @@ function SearchHeadline({ title, caption, children }) {
   return (
     <View className="flex-row items-center gap-3">
       <View className="flex-1">
-        <Heading numberOfLines={1}>{title}</Heading>
+        <Heading numberOfLines={1} adjustsFontSizeToFit>
+          {title}
+        </Heading>
         <Text variant="caption" tone="tertiary">
           {caption}
         </Text>
@@ -129,7 +131,12 @@ export function FindingDriver({ job, header }) {
         <CardList
           data={offers}
           renderItem={renderOffer}
-          ListEmptyComponent={<PendingState error={error} onRetry={retry} />}
+          ListEmptyComponent={
+            <View className="gap-3">
+              <PendingState error={error} onRetry={retry} rowCount={1} />
+              <JobOverview job={job} />
+            </View>
+          }
         />
       ) : (
         <JobOverview job={job} />

@@ -2,10 +2,10 @@ import { getDropPoint, getPickupPoint } from "@shayyal/backend/domain/geometry";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { navigateBack } from "@/components/back-button";
 import { Button } from "@/components/button";
 import { Heading } from "@/components/heading";
 import { MapScreen } from "@/components/map-screen";
+import { navigateBack } from "@/components/navigation";
 import { PushBanner } from "@/components/push-banner";
 import { Text } from "@/components/text";
 import { formatDateTime, formatTime } from "@/i18n/format-time";

@@ -1,6 +1,6 @@
 import { isActiveStatus } from "@shayyal/backend/domain/job-status";
 
-import { navigateBack } from "@/components/back-button";
+import { navigateBack } from "@/components/navigation";
 import { ScreenHeader } from "@/components/screen-header";
 import { SupportButton } from "@/screens/chat/support-button";
 import { ActiveJob } from "@/screens/customer/tracking/active-job";

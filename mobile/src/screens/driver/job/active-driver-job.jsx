@@ -17,6 +17,7 @@ import { IconText } from "@/components/icon-text";
 import { LocationBanner } from "@/components/location-banner";
 import { MapScreen } from "@/components/map-screen";
 import { PersonSummary } from "@/components/person-summary";
+import { RouteStops } from "@/components/route-stops";
 import { Text } from "@/components/text";
 import { formatDetails, formatDistance, formatPrice, joinParts } from "@/i18n/format";
 import { formatDuration } from "@/i18n/format-time";
@@ -109,17 +110,13 @@ export function ActiveDriverJob({ job }) {
             icon="message-circle"
             label={t("job.chat")}
             badgeCount={unreadCount}
-            onPress={() => router.push(`/chat/${job.id}`)}
+            onPress={() => router.navigate(`/chat/${job.id}`)}
           />
           <CallButton phone={job.customer.phone} />
         </View>
       </PersonSummary>
+      <RouteStops pickup={{ title: pickup.address }} drop={{ title: drop.address }} />
       <View className="gap-1.5">
-        {nextStop === "pickup" ? (
-          <IconText icon="map-pin" color="cyan" text={pickup.address} />
-        ) : (
-          <IconText icon="flag" color="lavender" text={drop.address} />
-        )}
         <IconText
           icon="truck"
           text={joinParts([t(`service.${job.service}`), formatDetails(job)])}

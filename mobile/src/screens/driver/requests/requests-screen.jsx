@@ -73,7 +73,7 @@ export function RequestsScreen() {
           title={t("driver.noVehicleTitle")}
           body={t("driver.noVehicleBody")}
         >
-          <Button label={t("driver.addVehicle")} onPress={() => router.push("/vehicle")} />
+          <Button label={t("driver.addVehicle")} onPress={() => router.navigate("/vehicle")} />
         </StateMessage>
       );
     }
