@@ -6,6 +6,7 @@ import { CALLABLES } from "./callables.js";
 import { createCallable } from "./create-callable.js";
 import { processUpcomingDeadlines } from "./dispatch/process-due-jobs.js";
 import { SERVICE_AREA } from "./domain/service-area.js";
+import { expireOrphanedOffers } from "./jobs/offers.js";
 import { createNotificationTriggers } from "./notifications/triggers.js";
 import { recordSupportMessage } from "./support/record-support-message.js";
 
@@ -37,8 +38,12 @@ export function createFunctions(adapters) {
       { region, document: "threads/{threadId}/messages/{messageId}", retry: true },
       (event) => recordSupportMessage(adapters, event.params.threadId, event.data.data())
     ),
-    processDeadlines: onSchedule({ region, schedule: "* * * * *", timeoutSeconds: 120 }, () =>
-      processUpcomingDeadlines(adapters)
+    processDeadlines: onSchedule(
+      { region, schedule: "* * * * *", timeoutSeconds: 120 },
+      async () => {
+        await processUpcomingDeadlines(adapters);
+        await expireOrphanedOffers(adapters);
+      }
     ),
     resumeAccountDeletions: onSchedule({ region, schedule: "0 * * * *", timeoutSeconds: 540 }, () =>
       resumePendingErasures(adapters)

@@ -1,4 +1,4 @@
-import { Filter, GrpcStatus } from "firebase-admin/firestore";
+import { Filter, GrpcStatus, Timestamp } from "firebase-admin/firestore";
 
 import { addDuration, forEachDocument } from "../database.js";
 import { OFFER_WINDOW_MS } from "../domain/limits.js";
@@ -6,6 +6,8 @@ import { ignoreErrorCode } from "../errors.js";
 import { roundCoordinates } from "./job-records.js";
 
 const PAGE_SIZE = 100;
+/** Leaves time after the offer window for the regular closing, which knows the outcome. */
+const ORPHANED_OFFER_AGE_MS = 2 * OFFER_WINDOW_MS;
 /** About 100 m: enough to price a job, too coarse to identify a house. */
 const OPEN_REQUEST_COORDINATE_DECIMALS = 3;
 
@@ -21,25 +23,35 @@ const getOpenRequestRef = (firestore, jobId) => firestore.doc(`openRequests/${jo
 const createJobFilter = (jobId) => Filter.where("jobId", "==", jobId);
 const createDriverFilter = (driverId) => Filter.where("driverId", "==", driverId);
 
-/**
- * Ends the pending offers that match `filter` with `getOutcome(offer)`. It runs after the commit,
- * when the security rules admit no new one, so that the transaction need not lock a query range.
- * An offer that a crash leaves pending is harmless: the app lists offers only while their request
- * is open, and `acceptOffer` checks the job, the offer window and the driver itself.
- */
-function closePendingOffers({ firestore, onCommit }, filter, getOutcome) {
+/** Ends each pending offer that matches `filter` with `getOutcome(offer)`. */
+function closePendingOffers(firestore, filter, getOutcome) {
   const query = firestore.collectionGroup("offers").where(filter).where("status", "==", "pending");
   // The precondition fails if the offer was withdrawn or closed after the query.
-  const closeOffer = (offer) =>
+  return forEachDocument(query, PAGE_SIZE, (offer) =>
     offer.ref
       .update(getOutcome(offer.data()), { lastUpdateTime: offer.updateTime })
-      .catch(ignoreErrorCode(GrpcStatus.FAILED_PRECONDITION));
-  onCommit(() => forEachDocument(query, PAGE_SIZE, closeOffer));
+      .catch(ignoreErrorCode(GrpcStatus.FAILED_PRECONDITION))
+  );
+}
+
+/**
+ * After the commit the security rules admit no new offer, so the transaction need not lock a query
+ * range. `acceptOffer` does not rely on this: it checks the job, the window and the driver itself.
+ */
+function closeOffersAfterCommit({ firestore, onCommit }, filter, getOutcome) {
+  onCommit(() => closePendingOffers(firestore, filter, getOutcome));
+}
+
+/** Expires the offers that a crash after a commit left pending, so that their drivers are told. */
+export function expireOrphanedOffers({ firestore, clock }) {
+  const cutoff = Timestamp.fromMillis(clock.getTimeMs() - ORPHANED_OFFER_AGE_MS);
+  const filter = Filter.where("createdAt", "<=", cutoff);
+  return closePendingOffers(firestore, filter, () => OFFER_OUTCOMES.windowClosed);
 }
 
 /** Expires the pending offers of a driver who can no longer take a job. */
 export function closeDriverOffers(context, driverId) {
-  closePendingOffers(context, createDriverFilter(driverId), () => OFFER_OUTCOMES.driverBusy);
+  closeOffersAfterCommit(context, createDriverFilter(driverId), () => OFFER_OUTCOMES.driverBusy);
 }
 
 /**
@@ -68,7 +80,7 @@ export function openOfferWindow({ firestore, transaction, now }, job) {
 /** Unpublishes a job that has no driver, and ends its pending offers with `outcome`. */
 export function closeOfferWindow(context, jobId, outcome) {
   context.transaction.delete(getOpenRequestRef(context.firestore, jobId));
-  closePendingOffers(context, createJobFilter(jobId), () => outcome);
+  closeOffersAfterCommit(context, createJobFilter(jobId), () => outcome);
 }
 
 /**
@@ -78,7 +90,7 @@ export function closeOfferWindow(context, jobId, outcome) {
 export function closeOffersOnAssignment(context, { jobId, driverId }, getOutcome) {
   context.transaction.delete(getOpenRequestRef(context.firestore, jobId));
   const filter = Filter.or(createJobFilter(jobId), createDriverFilter(driverId));
-  closePendingOffers(context, filter, (offer) =>
+  closeOffersAfterCommit(context, filter, (offer) =>
     offer.jobId === jobId ? getOutcome(offer) : OFFER_OUTCOMES.driverBusy
   );
 }

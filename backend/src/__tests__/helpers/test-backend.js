@@ -32,6 +32,8 @@ function createBackend({ firestore, auth }) {
     router: {
       getRoute: vi.fn(async () => ({ distanceKm: 10, durationMin: 20, polyline: "encoded-route" }))
     },
+    // The fake clock must not advance while a job is still being processed.
+    stallTimeoutMs: Infinity,
     getCodeSecret: () => "test-secret",
     signInSecrets: []
   };

@@ -1,9 +1,16 @@
 import * as logger from "firebase-functions/logger";
 import { beforeEach, expect, vi } from "vitest";
 
-import { createJob, getJob, processDueJobsAfter } from "../../__tests__/helpers/jobs.js";
+import {
+  createJob,
+  createOffer,
+  getJob,
+  getOffer,
+  processDueJobsAfter
+} from "../../__tests__/helpers/jobs.js";
 import { getTimeAt, test } from "../../__tests__/helpers/test-backend.js";
 import { createDriver } from "../../__tests__/helpers/users.js";
+import { processUpcomingDeadlines } from "../process-due-jobs.js";
 
 vi.mock("firebase-functions/logger");
 beforeEach(() => {
@@ -68,4 +75,34 @@ test("the scheduled function tries a failing job once in each run", async ({ bac
 
   await runScheduledFunctionAfter(backend, 30);
   expect(logger.error).toHaveBeenCalledTimes(2);
+});
+
+test("a stalled job does not hold up a later deadline", async ({ backend }) => {
+  await backend.firestore
+    .collection("jobs")
+    .add({ status: "completed", nextDeadlineAt: getTimeAt(1) });
+  await createDriver(backend);
+  const job = await createJob(backend);
+  const isAssigned = async () => (await getJob(backend, job)).status === "assigned";
+  const purgeChat = vi
+    .spyOn(backend.firestore, "recursiveDelete")
+    .mockImplementation(() => vi.waitUntil(isAssigned, { timeout: 30_000 }));
+  backend.clock.advanceSeconds(60);
+
+  await processUpcomingDeadlines({ ...backend, stallTimeoutMs: 1 });
+
+  expect(purgeChat).toHaveResolvedWith(true);
+});
+
+test.for([
+  [179, { status: "pending" }],
+  [180, { status: "expired", closeReason: "window_closed" }]
+])("after %d s an offer that failed to close has %j", async ([seconds, expected], { backend }) => {
+  const { jobId, customerId } = await createJob(backend);
+  await backend.call("cancelJob", customerId, { jobId });
+  const offer = await createOffer(backend, { jobId });
+
+  await runScheduledFunctionAfter(backend, seconds);
+
+  expect(await getOffer(backend, offer)).toMatchObject(expected);
 });
