@@ -31,6 +31,7 @@ function createNotification(message, { userId, textKey, senderName }) {
 
 async function getJobChatRecipients(firestore, { threadId, senderId }) {
   const job = (await getJobRef(firestore, threadId).get()).data();
+  if (!job) return [];
   return senderId === job.customerId
     ? [{ userId: job.driverId, textKey: "userMessage", senderName: job.customer.name }]
     : [{ userId: job.customerId, textKey: "userMessage", senderName: job.driver.name }];

@@ -100,3 +100,9 @@ test("a redelivered event alerts once", async ({ backend }) => {
 
   expect(results.flatMap(Object.keys)).toEqual([userId]);
 });
+
+test("a message whose job no longer exists reaches nobody", async ({ backend }) => {
+  const senderId = await createCustomer(backend);
+
+  expect(await getMessagePushes(backend, crypto.randomUUID(), senderId)).toEqual({});
+});
