@@ -6,24 +6,28 @@ import { getAuth } from "firebase/auth";
 import { doc, getDoc, getFirestore, serverTimestamp, setDoc } from "firebase/firestore";
 import { getFunctions, httpsCallable } from "firebase/functions";
 
-import { CLIENT_CONFIG } from "./emulator-config.js";
+import { CLIENT_CONFIG, LOOPBACK_HOST, PROJECT_ID } from "./emulator-config.js";
 import { connectToEmulators, signInAs } from "./emulator-connection.js";
 
-/** Returns a Node client that acts as `userId` through the client SDK and the rules. */
-export async function createClient(userId) {
-  const app = initializeApp(CLIENT_CONFIG, randomUUID());
-  const { auth, firestore, functions } = connectToEmulators({
-    auth: getAuth(app),
-    firestore: getFirestore(app),
-    functions: getFunctions(app, SERVICE_AREA.functionsRegion)
-  });
-  await signInAs(auth, userId);
+/**
+ * Returns a Node client that acts through the client SDK and the rules, as the user of the
+ * credential that `signIn({ auth, callFunction })` resolves to.
+ */
+export async function connectClient(signIn, { projectId = PROJECT_ID, ports } = {}) {
+  const app = initializeApp({ ...CLIENT_CONFIG, projectId }, randomUUID());
+  const auth = getAuth(app);
+  const firestore = getFirestore(app);
+  const functions = getFunctions(app, SERVICE_AREA.functionsRegion);
+  connectToEmulators({ auth, firestore, functions }, LOOPBACK_HOST, ports);
+  const callFunction = async (name, input = {}) =>
+    (await httpsCallable(functions, name)(input)).data;
+  const userId = (await signIn({ auth, callFunction })).user.uid;
   const readDocument = async (path) => (await getDoc(doc(firestore, path))).data();
 
-  async function sendOffer(jobId, { price, etaMin }) {
+  async function sendOffer(jobId, { price, etaMin }, readData = readDocument) {
     const [driver, { capacity }] = await Promise.all([
-      readDocument(`users/${userId}`),
-      readDocument(`vehicles/${userId}`)
+      readData(`users/${userId}`),
+      readData(`vehicles/${userId}`)
     ]);
     const { name: driverName, ratingAvg, ratingCount } = driver;
     const offer = {
@@ -55,7 +59,7 @@ export async function createClient(userId) {
     return setDoc(doc(firestore, `presence/${userId}`), presence, { merge: true });
   }
 
-  function sendMessage(threadId, body, quickReplyKey = null) {
+  function sendMessage(threadId, body, quickReplyKey = null, messageId = randomUUID()) {
     const message = {
       threadId,
       senderId: userId,
@@ -64,16 +68,21 @@ export async function createClient(userId) {
       sentAt: serverTimestamp(),
       deliveredAt: null
     };
-    return setDoc(doc(firestore, `threads/${threadId}/messages/${randomUUID()}`), message);
+    return setDoc(doc(firestore, `threads/${threadId}/messages/${messageId}`), message);
   }
 
   return {
     id: userId,
     firestore,
-    callFunction: async (name, input = {}) => (await httpsCallable(functions, name)(input)).data,
+    callFunction,
     sendOffer,
     reportPosition,
     sendMessage,
     close: () => deleteApp(app)
   };
+}
+
+/** Returns a client of the dev project that acts as `userId`. */
+export function createClient(userId) {
+  return connectClient(({ auth }) => signInAs(auth, userId));
 }

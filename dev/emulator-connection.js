@@ -5,10 +5,10 @@ import { connectFunctionsEmulator } from "firebase/functions";
 import { LOOPBACK_HOST, PORTS } from "./emulator-config.js";
 
 /** Points the client SDK's services at the emulators, and returns them. */
-export function connectToEmulators(firebase, host = LOOPBACK_HOST) {
-  connectAuthEmulator(firebase.auth, `http://${host}:${PORTS.auth}`, { disableWarnings: true });
-  connectFirestoreEmulator(firebase.firestore, host, PORTS.firestore);
-  connectFunctionsEmulator(firebase.functions, host, PORTS.functions);
+export function connectToEmulators(firebase, host = LOOPBACK_HOST, ports = PORTS) {
+  connectAuthEmulator(firebase.auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
+  connectFirestoreEmulator(firebase.firestore, host, ports.firestore);
+  connectFunctionsEmulator(firebase.functions, host, ports.functions);
   return firebase;
 }
 

@@ -13,13 +13,13 @@ async function clearProject(projectId) {
   await Promise.all(urls.map((url) => fetch(url, { method: "DELETE" })));
 }
 
-/** Runs `operation({ firestore, auth })` in a new emulator project, then deletes its data. */
+/** Runs `operation({ projectId, firestore, auth })` in a new project, then deletes its data. */
 export async function runInEmulatorProject(operation) {
   const projectId = `demo-${randomUUID().slice(0, 13)}`;
   const app = initializeApp({ projectId }, projectId);
   const firestore = getFirestore(app);
   try {
-    await operation({ firestore, auth: getAuth(app) });
+    return await operation({ projectId, firestore, auth: getAuth(app) });
   } finally {
     await firestore.terminate();
     await Promise.all([deleteApp(app), clearProject(projectId)]);
