@@ -18,6 +18,8 @@ test("acceptance 10: deletion is blocked during a job and succeeds after it", as
   await app.tapButton("Not now");
 
   await driver.callFunction("updateJobStatus", { jobId, status: "completed" });
+  await app.getText("Delivered").waitFor();
+  await app.tapButton("Not now");
   await app.tapButton("Delete my account");
   await app.tapButton("Delete for good");
   await expect(app.getButton("Send code")).toBeVisible();

@@ -74,7 +74,7 @@ test("acceptance 9: a message sent in airplane mode is delivered on reconnect", 
 
   await chat.app.setOffline(true);
   await sendMessage(chat.app, "Still here");
-  await expect(chat.app.getText("You're offline.")).toBeVisible();
+  await expect(chat.app.getText("No internet.")).toBeVisible();
   await expect(chat.app.getByRole("img", "Waiting")).toBeVisible();
 
   await chat.app.setOffline(false);

@@ -111,13 +111,17 @@ test("a withdrawn offer can no longer be accepted", async ({ users, openApp }) =
 
 test("a driver learns that another driver was chosen", async ({ users, openApp }) => {
   const customer = await users.createCustomer();
-  const [driver, winner] = [await users.createDriver(), await users.createDriver()];
+  const [driver, acceptedDriver] = [await users.createDriver(), await users.createDriver()];
   const app = await openApp(driver);
   const jobId = await requestJob(customer);
   await driver.sendOffer(jobId, { price: 180, etaMin: 5 });
-  await winner.sendOffer(jobId, { price: 150, etaMin: 5 });
+  await acceptedDriver.sendOffer(jobId, { price: 150, etaMin: 5 });
 
-  await customer.callFunction("acceptOffer", { jobId, driverId: winner.id, expectedPrice: 150 });
+  await customer.callFunction("acceptOffer", {
+    jobId,
+    driverId: acceptedDriver.id,
+    expectedPrice: 150
+  });
 
   await expect(app.getText("Another driver was chosen over your offer of ₪180.")).toBeVisible();
 });

@@ -112,7 +112,7 @@ test("a start without a network shows the last job and can call the driver", asy
   await app.restartOffline();
   await app.tapButton("Call");
 
-  await expect(app.getText("You're offline.")).toBeVisible();
+  await expect(app.getText("No internet.")).toBeVisible();
   await expect(app.getButton("Cancel request")).toBeDisabled();
   expect(await app.getOpenedLinks()).toEqual(["tel:+970599000202"]);
 });

@@ -5,10 +5,10 @@ import path from "node:path";
 import { hasMap, IMPORTED_MAP_DIRECTORY } from "@shayyal/backend/adapters/map-directory";
 
 import { readGazetteer, TOWNS_PATH } from "../../scripts/map/gazetteer-files.js";
+import { CACHE_DIRECTORY } from "../stack/processes.js";
 import { buildMapFromRoads } from "./build-map-from-roads.js";
 import { generateSampleStreets } from "./sample-streets.js";
 
-const CACHE_DIRECTORY = path.resolve(import.meta.dirname, "../../.cache");
 const GENERATOR_PATH = path.join(import.meta.dirname, "sample-streets.js");
 
 /** The name holds a hash of the inputs, so that a change to them builds a new map. */

@@ -11,16 +11,28 @@ import { handleNewDocuments } from "./handle-new-documents.js";
 
 const POLL_INTERVAL_MS = 4000;
 const ACCEPT_DELAY_MS = 5000;
-const AL_BIREH_PICKUP = { pickupLat: 31.91, pickupLng: 35.2164, pickupAddress: "Al-Bireh" };
 
 const isSimulated = (driverId) => SIMULATED_DRIVERS.some(({ account }) => account.id === driverId);
 
-async function isPersonDriving() {
+/** Returns the presence of an online driver who is not simulated. */
+async function findUserPresence() {
   const onlineDrivers = await adminFirestore
     .collection("presence")
     .where("online", "==", true)
     .get();
-  return onlineDrivers.docs.some((presence) => !isSimulated(presence.id));
+  return onlineDrivers.docs.find((presence) => !isSimulated(presence.id))?.data();
+}
+
+/** Returns a trip that starts about 1 km from the driver, wherever their phone is. */
+function createTripNear({ lat, lng }) {
+  return {
+    pickupLat: lat + 0.006,
+    pickupLng: lng + 0.008,
+    pickupAddress: "Sample pickup",
+    dropLat: lat + 0.066,
+    dropLng: lng - 0.009,
+    dropAddress: "Sample garage"
+  };
 }
 
 /** Keeps one request open while a person is online as a driver, and accepts their offer. */
@@ -41,8 +53,9 @@ export async function runSimulatedCustomer() {
 
   for (;;) {
     await sleep(POLL_INTERVAL_MS);
-    if (!(await isPersonDriving()) || !(await getDocs(unfinishedJobs)).empty) continue;
-    const jobId = await requestJob(client, AL_BIREH_PICKUP);
+    const presence = await findUserPresence();
+    if (!presence || !(await getDocs(unfinishedJobs)).empty) continue;
+    const jobId = await requestJob(client, createTripNear(presence));
     stopListening?.();
     stopListening = handleNewDocuments(
       collection(client.firestore, `jobs/${jobId}/offers`),

@@ -13,7 +13,7 @@ import { handleNewDocuments } from "./handle-new-documents.js";
 // A leg takes 24 s whatever its length, so that a whole job takes about a minute.
 const STEPS_PER_LEG = 12;
 const STEP_MS = 2000;
-const STOP_MS = 5000;
+const STATUS_DELAY_MS = 5000;
 
 /** Runs a driver who offers on every request, drives each job that they get, and returns to base. */
 export async function startSimulatedDriver({
@@ -55,12 +55,12 @@ export async function startSimulatedDriver({
   async function driveJob(job) {
     const setStatus = (status) => client.callFunction("updateJobStatus", { jobId: job.id, status });
     activeJobId = job.id;
-    await sleep(STOP_MS);
+    await sleep(STATUS_DELAY_MS);
     await setStatus("en_route");
     await client.sendMessage(job.id, QUICK_REPLIES.on_my_way.en, "on_my_way");
     await driveLeg(job.id, getPickupPoint(job));
     await setStatus("arrived");
-    await sleep(STOP_MS);
+    await sleep(STATUS_DELAY_MS);
     await setStatus("in_progress");
     await driveLeg(job.id, getDropPoint(job));
     await setStatus("completed");

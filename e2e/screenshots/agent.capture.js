@@ -1,6 +1,6 @@
 import { requestJob } from "../../dev/request-job.js";
 import { backdateJob, createAssignedJob } from "../support/backend.js";
-import { test } from "./fixtures.js";
+import { stallService, test } from "./fixtures.js";
 
 test("agent console", async ({ users, openApp, capture, t, samples }) => {
   const app = await openApp(await users.createAgent({ name: samples.agent }));
@@ -45,4 +45,11 @@ test("agent console", async ({ users, openApp, capture, t, samples }) => {
   await app.fillField(t("chat.message"), samples.answer);
   await app.tapButton(t("chat.send"));
   await capture(app, "agent-thread", samples.answer);
+
+  await stallService(app, "firestore");
+  await app.restart();
+  await capture(app, "agent-threads-loading");
+  await app.tapTab(t("tabs.allJobs"));
+  await app.setOffline(true);
+  await capture(app, "agent-jobs-offline", t("offline.title"));
 });

@@ -1,9 +1,9 @@
+import { DAY_MS } from "@shayyal/backend/domain/limits";
+
 import { adminFirestore } from "../../dev/admin.js";
 import { requestJob } from "../../dev/request-job.js";
 import { backdateJob, createAssignedJob } from "../support/backend.js";
 import { failService, stallService, test } from "./fixtures.js";
-
-const DAY_MS = 86_400_000;
 
 test("from offers to rating", async ({ users, openApp, capture, t, samples }) => {
   const customer = await users.createCustomer({ name: samples.customer });
@@ -12,7 +12,7 @@ test("from offers to rating", async ({ users, openApp, capture, t, samples }) =>
     ratingAvg: 4.9,
     ratingCount: 212
   });
-  const rival = await users.createDriver({
+  const otherDriver = await users.createDriver({
     name: samples.drivers[1],
     vehicle: { capacity: "small", services: ["cargo", "tow"] }
   });
@@ -21,9 +21,9 @@ test("from offers to rating", async ({ users, openApp, capture, t, samples }) =>
   const setStatus = (status) => driver.callFunction("updateJobStatus", { jobId, status });
   await capture(app, "finding", t("finding.title"));
   await driver.sendOffer(jobId, { price: 170, etaMin: 4 });
-  await rival.sendOffer(jobId, { price: 150, etaMin: 11 });
+  await otherDriver.sendOffer(jobId, { price: 150, etaMin: 11 });
   await capture(app, "finding-offers", t("finding.badge.lowestPrice"));
-  await adminFirestore.doc(`jobs/${jobId}/offers/${rival.id}`).delete();
+  await adminFirestore.doc(`jobs/${jobId}/offers/${otherDriver.id}`).delete();
   await capture(app, "finding-withdrawn", t("finding.withdrawn"));
 
   await app.tapButton(t("finding.accept"));
@@ -84,6 +84,39 @@ test("long names, stale position and denied push", async ({
   await driver.callFunction("cancelJob", { jobId, cancelNote: "road_closed" });
   await app.restart(`/tracking/${jobId}`);
   await capture(app, "cancelled-by-driver", t("ended.title.driver"));
+});
+
+test("assigned, loaded, then cancelled by support", async ({
+  users,
+  openApp,
+  capture,
+  t,
+  samples
+}) => {
+  const [customer, agent] = [await users.createCustomer(), await users.createAgent()];
+  const driver = await users.createDriver({ name: samples.drivers[0] });
+  const app = await openApp(customer);
+  const jobId = await requestJob(customer);
+  await backdateJob(jobId, 90_000);
+  await capture(app, "active-job-auto-assigned", t("tracking.autoAssigned"));
+  await driver.callFunction("updateJobStatus", { jobId, status: "en_route" });
+  await driver.callFunction("updateJobStatus", { jobId, status: "arrived" });
+  await capture(app, "active-job-arrived", t("tracking.arrived"));
+  await driver.callFunction("updateJobStatus", { jobId, status: "in_progress" });
+  await capture(app, "active-job-started", t("tracking.caption.in_progress"));
+
+  await customer.sendMessage(`support_${customer.id}`, samples.question);
+  await app.tapButton(t("support.title"));
+  const { threadId } = await customer.callFunction("openSupportThread", { jobId });
+  await agent.sendMessage(threadId, samples.answer);
+  await capture(app, "support", samples.answer);
+  await app.tapButton(t("common.back"));
+  await agent.callFunction("cancelJob", { jobId, cancelNote: t("cancel.reason.road_closed") });
+  await capture(app, "cancelled-by-agent", t("ended.title.agent"));
+  await app.getByRole("button", t("ended.retry").split(" · ")[0]).click();
+  await app.tapButton(t("cancel.request"));
+  await app.tapButton(t("cancel.confirm"));
+  await capture(app, "cancelled-by-customer", t("ended.title.customer"));
 });
 
 test("search without a driver", async ({ users, openApp, capture, t }) => {

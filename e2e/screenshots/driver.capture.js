@@ -1,11 +1,11 @@
 import { fileURLToPath } from "node:url";
 
+import { DAY_MS } from "@shayyal/backend/domain/limits";
+
 import { getVehiclePhotoUrl } from "../../dev/accounts.js";
 import { requestJob } from "../../dev/request-job.js";
 import { backdateJob, createAssignedJob, NEAR_PICKUP } from "../support/backend.js";
-import { test } from "./fixtures.js";
-
-const DAY_MS = 86_400_000;
+import { failService, stallService, test } from "./fixtures.js";
 
 test("driver setup", async ({ users, openApp, capture, t, samples }) => {
   const driver = await users.createDriver({
@@ -32,6 +32,14 @@ test("driver setup", async ({ users, openApp, capture, t, samples }) => {
   await app.tapButton(t("common.notNow"));
   await app.tapTab(t("tabs.job"));
   await capture(app, "driver-no-job", t("driver.noJobTitle"));
+  await app.restart("/history");
+  await capture(app, "driver-history-empty", t("jobs.driverEmptyTitle"));
+  await stallService(app, "firestore");
+  await app.restart();
+  await capture(app, "driver-loading");
+  await failService(app, "firestore");
+  await app.restart("/earnings");
+  await capture(app, "driver-earnings-error", t("loadError.title"));
 });
 
 test("driver job", async ({ users, openApp, capture, t, samples }) => {
@@ -40,12 +48,12 @@ test("driver job", async ({ users, openApp, capture, t, samples }) => {
   const app = await openApp(driver, { position: NEAR_PICKUP });
   await capture(app, "driver-requests-empty", t("driver.noRequestsTitle"));
   const jobId = await requestJob(customer, { note: samples.note });
-  const moveId = await requestJob(customer, {
+  const furnitureJobId = await requestJob(customer, {
     service: "furniture",
     details: { rooms: 3, floor: 2, elevator: false }
   });
   await app
-    .getByTestId(`request-${moveId}`)
+    .getByTestId(`request-${furnitureJobId}`)
     .getByRole("button", { name: t("offer.send") })
     .click();
   await capture(app, "driver-offer", t("offer.title"));
@@ -53,7 +61,7 @@ test("driver job", async ({ users, openApp, capture, t, samples }) => {
   await app.getText(t("offer.withdraw")).waitFor();
   await app.getText(t("driver.requestsTitle")).scrollIntoViewIfNeeded();
   await capture(app, "driver-requests", t("offer.withdraw"));
-  await customer.callFunction("cancelJob", { jobId: moveId });
+  await customer.callFunction("cancelJob", { jobId: furnitureJobId });
   await capture(app, "driver-offer-lost", t("common.ok"));
 
   await driver.sendOffer(jobId, { price: 170, etaMin: 4 });
@@ -66,7 +74,12 @@ test("driver job", async ({ users, openApp, capture, t, samples }) => {
   await capture(app, "driver-location-off", t("location.blockedTitle"));
   await app.setDevice({ locationAccess: "precise" });
   await app.tapButton(t("driver.action.arrived"));
+  await capture(app, "driver-job-arrived", t("driver.action.in_progress"));
   await app.tapButton(t("driver.action.in_progress"));
+  await app.getButton(t("driver.action.completed")).waitFor();
+  await app.setOffline(true);
+  await capture(app, "driver-job-offline", t("offline.banner"));
+  await app.setOffline(false);
   await app.tapButton(t("driver.action.completed"));
   await capture(app, "driver-complete", t("driver.completeTitle"));
   await app.tapButton(t("driver.completeConfirm"));
@@ -79,6 +92,12 @@ test("driver job", async ({ users, openApp, capture, t, samples }) => {
     cancelNote: "found_other_help"
   });
   await capture(app, "driver-job-cancelled", t("driver.lostJob.customer"));
+
+  const reassignedJobId = await createAssignedJob(customer, driver);
+  await app.getText(t("driver.assignedTitle")).waitFor();
+  const [agent, otherDriver] = [await users.createAgent(), await users.createDriver()];
+  await agent.callFunction("reassignJob", { jobId: reassignedJobId, driverId: otherDriver.id });
+  await capture(app, "driver-job-reassigned", t("driver.lostJob.reassigned"));
 });
 
 test("driver profile", async ({ users, openApp, capture, t, samples }) => {

@@ -47,14 +47,14 @@ async function getPosition() {
 function watchPosition(onPosition, onFixLost) {
   let subscriptionPromise;
   let restartTimer;
-  let silenceTimer;
+  let updateTimeoutId;
   let isStopped = false;
 
   function handleUpdate(update) {
     onPosition(toPosition(update));
     // Android reports a lost fix only by silence. On iOS, silence can also mean parked.
-    clearTimeout(silenceTimer);
-    if (Platform.OS === "android") silenceTimer = setTimeout(onFixLost, UPDATE_TIMEOUT_MS);
+    clearTimeout(updateTimeoutId);
+    if (Platform.OS === "android") updateTimeoutId = setTimeout(onFixLost, UPDATE_TIMEOUT_MS);
   }
 
   function subscribe() {
@@ -67,7 +67,7 @@ function watchPosition(onPosition, onFixLost) {
 
   function unsubscribe() {
     clearTimeout(restartTimer);
-    clearTimeout(silenceTimer);
+    clearTimeout(updateTimeoutId);
     subscriptionPromise.then((subscription) => subscription?.remove());
   }
 

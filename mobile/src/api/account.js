@@ -1,5 +1,5 @@
 import { signInWithCustomToken, signOut } from "firebase/auth";
-import { deleteDoc, serverTimestamp, setDoc, updateDoc } from "firebase/firestore";
+import { setDoc, updateDoc } from "firebase/firestore";
 
 import { getAdapters } from "@/adapters/registry";
 import { getDocumentRef } from "@/api/documents";
@@ -25,16 +25,4 @@ export function updateProfile(userId, changes) {
 
 export function saveVehicle(driverId, vehicle) {
   return withTimeout(setDoc(getDocumentRef("vehicles", driverId), { driverId, ...vehicle }));
-}
-
-const getSavedAddressRef = (userId, addressId) =>
-  getDocumentRef("users", userId, "savedAddresses", addressId);
-
-export function saveAddress(userId, addressId, { lat, lng, address }) {
-  const savedAddress = { lat, lng, address, updatedAt: serverTimestamp() };
-  return withTimeout(setDoc(getSavedAddressRef(userId, addressId), savedAddress));
-}
-
-export function deleteSavedAddress(userId, addressId) {
-  return withTimeout(deleteDoc(getSavedAddressRef(userId, addressId)));
 }

@@ -1,13 +1,20 @@
 import { serverTimestamp, setDoc, updateDoc } from "firebase/firestore";
 
 import { getDocumentRef } from "@/api/documents";
-import { withTimeout } from "@/api/requests";
+import { getErrorReason, withTimeout } from "@/api/requests";
 
 export const getPresenceRef = (driverId) => getDocumentRef("presence", driverId);
 
-export function setDriverOnline(driverId, position) {
+export async function setDriverOnline(driverId, position) {
   const presence = { driverId, online: true, ...position, updatedAt: serverTimestamp() };
-  return withTimeout(setDoc(getPresenceRef(driverId), presence, { merge: true }));
+  try {
+    await withTimeout(setDoc(getPresenceRef(driverId), presence, { merge: true }));
+  } catch (error) {
+    // The SDK still holds the write, and would put the driver online after they saw it fail.
+    // The write queued behind it undoes that, and times out here for the same reason.
+    if (getErrorReason(error) === "timeout") setDriverOffline(driverId).catch(() => {});
+    throw error;
+  }
 }
 
 export function setDriverOffline(driverId) {

@@ -14,24 +14,24 @@ import { ScreenHeader } from "@/components/screen-header";
 export function EditScreen({ title, form, isLocked = false, onSave, children }) {
   const { t } = useTranslation();
   const { isDirty } = useFormState({ control: form.control });
-  const saving = useMutation({ mutationFn: (values) => onSave(values) });
+  const saveMutation = useMutation({ mutationFn: (values) => onSave(values) });
 
   // An effect, so that the guard is released before the screen closes.
   useEffect(() => {
-    if (saving.isSuccess) navigateBack();
-  }, [saving.isSuccess]);
+    if (saveMutation.isSuccess) navigateBack();
+  }, [saveMutation.isSuccess]);
 
   const footer = (
     <>
-      <ErrorBanner error={saving.error} />
+      <ErrorBanner error={saveMutation.error} />
       <Button
         label={t("common.save")}
         requiresNetwork
         isDisabled={isLocked}
-        isBusy={saving.isPending}
-        onPress={form.handleSubmit((values) => saving.mutate(values))}
+        isBusy={saveMutation.isPending}
+        onPress={form.handleSubmit((values) => saveMutation.mutate(values))}
       />
-      <DiscardGuard hasUnsavedChanges={isDirty && !saving.isSuccess} />
+      <DiscardGuard hasUnsavedChanges={isDirty && !saveMutation.isSuccess} />
     </>
   );
   return (

@@ -5,7 +5,7 @@ import { Banner } from "@/components/banner";
 import { locateDevice, selectLocationProblem, useLocationStore } from "@/state/location-store";
 
 /** Returns the `{label, onPress}` that resolves a location `problem`. */
-export function useLocationRemedy(problem) {
+export function useLocationRecoveryAction(problem) {
   const { t } = useTranslation();
   const { linking } = getAdapters();
   const requestPosition = () => locateDevice({ canPrompt: true });
@@ -17,17 +17,17 @@ export function useLocationRemedy(problem) {
   };
 }
 
-/** Explains why the exact position is unknown, followed by `advice`. Renders nothing if it is known. */
-export function LocationBanner({ advice = "" }) {
+/** Explains why the exact position is unknown, followed by `hint`. Renders nothing if it is known. */
+export function LocationBanner({ hint = "" }) {
   const { t } = useTranslation();
   const problem = useLocationStore(selectLocationProblem);
-  const remedy = useLocationRemedy(problem);
+  const recoveryAction = useLocationRecoveryAction(problem);
   if (!problem) return null;
   return (
     <Banner
       icon="locate-off"
-      message={`${t(`location.problem.${problem}`)} ${advice}`.trim()}
-      action={remedy}
+      message={`${t(`location.problem.${problem}`)} ${hint}`.trim()}
+      action={recoveryAction}
     />
   );
 }

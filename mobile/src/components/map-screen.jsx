@@ -12,7 +12,6 @@ import { SheetSurface } from "@/components/sheet-surface";
 import { useIsKeyboardVisible } from "@/components/use-is-keyboard-visible";
 import { motion } from "@/design/tokens";
 import { usePageInsets } from "@/design/use-page-insets";
-import { useLanguage } from "@/i18n/use-language";
 
 const MIN_MAP_HEIGHT = 128;
 const LIST_SHEET_HEIGHT = { regular: "62%", compact: "72%" };
@@ -35,7 +34,6 @@ export function MapScreen({
   children
 }) {
   const { t } = useTranslation();
-  const { language } = useLanguage();
   const { MapView } = getAdapters();
   const { top, gutter, isCompact } = usePageInsets();
   const isKeyboardVisible = useIsKeyboardVisible();
@@ -66,7 +64,7 @@ export function MapScreen({
     <View className="flex-1 overflow-hidden bg-background">
       <MapView
         {...map}
-        language={language}
+
         padding={padding}
         focusKey={recenterCount}
         onUserPan={() => setHasPanned(true)}

@@ -2,12 +2,16 @@ import { useTranslation } from "react-i18next";
 
 import { getAdapters } from "@/adapters/registry";
 import { Banner } from "@/components/banner";
+import { useIsOffline } from "@/state/connection-store";
 import { usePushStore } from "@/state/push-store";
 
 export function PushBanner() {
   const { t } = useTranslation();
-  const isDenied = usePushStore((state) => state.status === "denied");
-  if (!isDenied) return null;
+  const status = usePushStore((state) => state.status);
+  const isOffline = useIsOffline();
+  if (status === "unavailable" && !isOffline)
+    return <Banner icon="bell-off" message={t("push.denied")} />;
+  if (status !== "denied") return null;
   return (
     <Banner
       icon="bell-off"

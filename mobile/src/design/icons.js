@@ -63,7 +63,6 @@ import UtensilsIcon from "lucide-react-native/icons/utensils";
 import WalletIcon from "lucide-react-native/icons/wallet";
 import WifiOffIcon from "lucide-react-native/icons/wifi-off";
 import WrenchIcon from "lucide-react-native/icons/wrench";
-import XIcon from "lucide-react-native/icons/x";
 
 export const ICONS = {
   "arrow-left": ArrowLeftIcon,
@@ -129,8 +128,7 @@ export const ICONS = {
   utensils: UtensilsIcon,
   wallet: WalletIcon,
   "wifi-off": WifiOffIcon,
-  wrench: WrenchIcon,
-  x: XIcon
+  wrench: WrenchIcon
 };
 
 /** Icons that point along the reading direction and mirror in Arabic. */

@@ -4,11 +4,13 @@ import { isolateText } from "@shayyal/backend/domain/text";
 
 import { i18n } from "@/i18n";
 
+// Keeps a compound name such as "عبد الرحمن" or "Abu Ahmad" whole.
+const FIRST_NAME = /(?:(?:عبد|[أا]بو|[أا]م|abd|abdul|abdel|abu|umm?) )?\S+|$/i;
 const currency = SERVICE_AREA.currencySymbol;
 
 export const joinParts = (parts) => parts.filter(Boolean).join(" · ");
 export const formatFirstName = (name) =>
-  isolateText(name?.split(" ")[0] ?? i18n.t("common.deletedUser"));
+  isolateText(name?.match(FIRST_NAME)[0] ?? i18n.t("common.deletedUser"));
 export const formatPrice = (amount) => i18n.t("units.price", { amount, currency });
 export const formatPriceRange = (min, max) => i18n.t("units.priceRange", { min, max, currency });
 export const formatDistance = (distanceKm) =>

@@ -6,12 +6,11 @@ import { listenToQuery } from "@/realtime/listeners";
 
 /** Keeps the loaded messages that are older than `latestPage`, unless a gap lies between them. */
 export function mergeLatestPage({ messages = [], hasOlder }, latestPage) {
-  if (latestPage.length === 0) return { messages: [], hasOlder: false };
+  if (latestPage.length < MESSAGE_PAGE_SIZE) return { messages: latestPage, hasOlder: false };
   const overlapIndex = messages.findIndex((message) => message.id === latestPage.at(-1).id);
   if (overlapIndex >= 0)
     return { messages: [...latestPage, ...messages.slice(overlapIndex + 1)], hasOlder };
-  // An unacknowledged write takes one row of the page and is not in `latestPage`.
-  return { messages: latestPage, hasOlder: latestPage.length >= MESSAGE_PAGE_SIZE - 1 };
+  return { messages: latestPage, hasOlder: true };
 }
 
 /** `olderPage` starts at the oldest loaded message. */
@@ -48,5 +47,10 @@ export function useThreadMessages(threadId) {
       olderPageRequest.mutate(thread.messages.at(-1));
   }
 
-  return { ...thread, loadOlder, retry: () => setRetryCount(retryCount + 1) };
+  return {
+    ...thread,
+    olderPageError: olderPageRequest.error,
+    loadOlder,
+    retry: () => setRetryCount(retryCount + 1)
+  };
 }

@@ -23,19 +23,21 @@ export const useBookingStore = create(() => EMPTY_DRAFT);
 
 /** Each change takes a new `jobId`, so only a repeat of the same request counts as a duplicate. */
 export function updateDraft(changes) {
-  useBookingStore.setState({ ...changes, jobId: randomUUID() });
+  const draft = useBookingStore.getState();
+  const hasChanged = JSON.stringify({ ...draft, ...changes }) !== JSON.stringify(draft);
+  if (hasChanged) useBookingStore.setState({ ...changes, jobId: randomUUID() });
 }
 
 export function startDraft(fields) {
-  updateDraft({ ...EMPTY_DRAFT, ...fields });
+  useBookingStore.setState({ ...EMPTY_DRAFT, ...fields, jobId: randomUUID() });
 }
 
-/** Keeps the note and details of an unsent draft for the same service, and starts the rest anew. */
+/** Resumes an unsent draft for the same service. The pickup follows the device again. */
 export function selectService(service) {
-  const { service: draftService, details, note, isSent } = useBookingStore.getState();
-  const canResume = service === draftService && !isSent;
+  const draft = useBookingStore.getState();
+  const canResume = service === draft.service && !draft.isSent;
   startDraft(
-    canResume ? { service, details, note } : { service, details: DEFAULT_DETAILS[service] }
+    canResume ? { ...draft, pickup: null } : { service, details: DEFAULT_DETAILS[service] }
   );
 }
 

@@ -3,8 +3,8 @@ import { create } from "zustand";
 
 import { createPersistedStore } from "@/state/persisted-store";
 
-/** `unansweredTimes` and `drafts` are keyed by thread id. */
-export const useChatStore = create(() => ({ openThreadId: null, unansweredTimes: {}, drafts: {} }));
+/** `incomingTimes` and `drafts` are keyed by thread id. */
+export const useChatStore = create(() => ({ openThreadId: null, incomingTimes: {}, drafts: {} }));
 
 /** The `sentAt` of the newest message that the user has seen, by thread id. */
 export const useReadMarkerStore = createPersistedStore("readMarkers", {});
@@ -15,18 +15,25 @@ export function isIncomingMessage({ threadId, senderId }, userId) {
   return isAgentView ? threadId === getSupportThreadId(senderId) : senderId !== userId;
 }
 
-/** Records the incoming messages since the user last wrote. `messages` is newest first. */
+/** Records the times of the incoming `messages`, which are newest first. */
 export function setLatestMessages(threadId, messages, userId) {
-  const ownIndex = messages.findIndex((message) => !isIncomingMessage(message, userId));
-  const unansweredMessages = ownIndex === -1 ? messages : messages.slice(0, ownIndex);
-  const times = unansweredMessages.map((message) => message.sentAt);
+  // On a device that has never opened the thread, all up to the user's last message was read.
+  const lastOwnMessage = messages.find((message) => !isIncomingMessage(message, userId));
+  if (lastOwnMessage && !(threadId in useReadMarkerStore.getState())) {
+    markThreadRead(threadId, lastOwnMessage.sentAt);
+  }
+  const times = messages
+    .filter((message) => isIncomingMessage(message, userId))
+    .map((message) => message.sentAt);
   useChatStore.setState((state) => ({
-    unansweredTimes: { ...state.unansweredTimes, [threadId]: times }
+    incomingTimes: { ...state.incomingTimes, [threadId]: times }
   }));
 }
 
 export function markThreadRead(threadId, sentAt) {
-  useReadMarkerStore.setState({ [threadId]: sentAt });
+  useReadMarkerStore.setState((markers) => ({
+    [threadId]: Math.max(markers[threadId] ?? 0, sentAt)
+  }));
 }
 
 export function setMessageDraft(threadId, text) {
@@ -34,8 +41,10 @@ export function setMessageDraft(threadId, text) {
 }
 
 export function useUnreadCount(threadId) {
-  const readAt = useReadMarkerStore((markers) => markers[threadId] ?? 0);
+  // An open thread counts as read, so that its messages do not re-render the screens under it.
+  const isOpen = useChatStore((state) => state.openThreadId === threadId);
+  const readAt = useReadMarkerStore((markers) => (isOpen ? Infinity : (markers[threadId] ?? 0)));
   return useChatStore(
-    (state) => state.unansweredTimes[threadId]?.filter((sentAt) => sentAt > readAt).length ?? 0
+    (state) => state.incomingTimes[threadId]?.filter((sentAt) => sentAt > readAt).length ?? 0
   );
 }

@@ -29,6 +29,10 @@ export function selectLocationProblem({ access, isFixLost }) {
   return access;
 }
 
+export const selectExactPosition = (state) =>
+  selectLocationProblem(state) ? null : state.position;
+export const selectIsLocating = (state) => !state.position && !selectLocationProblem(state);
+
 export async function refreshLocationAccess({ canPrompt = false } = {}) {
   const { location } = getAdapters();
   let access = await location.getAccess();

@@ -8,7 +8,7 @@ import { writeHeartbeat } from "@/api/presence";
 import { useConnectionStore } from "@/state/connection-store";
 import { selectActiveJob, useJobCache } from "@/state/job-cache";
 import { selectLocationProblem, useLocationStore } from "@/state/location-store";
-import { combineStops, logFailure } from "@/sync/lifecycle";
+import { combineCleanups, logFailure } from "@/sync/lifecycle";
 
 // Android's position updates can come slightly early, and skipping one would double the interval.
 const EARLY_TOLERANCE_MS = 500;
@@ -38,5 +38,5 @@ export function startHeartbeat(driverId) {
 
   // In the background iOS keeps timers but reports no position while parked; Android does the reverse.
   const timer = setInterval(writeIfDue, SECOND_MS);
-  return combineStops(useLocationStore.subscribe(writeIfDue), () => clearInterval(timer));
+  return combineCleanups(useLocationStore.subscribe(writeIfDue), () => clearInterval(timer));
 }

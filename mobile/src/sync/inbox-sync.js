@@ -6,7 +6,7 @@ import { callFunction } from "@/api/requests";
 import { listenToQuery } from "@/realtime/listeners";
 import { isIncomingMessage, setLatestMessages } from "@/state/chat-store";
 import { useJobCache } from "@/state/job-cache";
-import { combineStops, runForValue } from "@/sync/lifecycle";
+import { combineCleanups, runForValue } from "@/sync/lifecycle";
 
 /** Keeps the unread count of a thread, and tells the server which messages reached this device. */
 export function watchThread(threadId, userId) {
@@ -36,9 +36,9 @@ export function syncInbox(user) {
       .map((job) => job.id)
       .join(",");
   const watchJobThreads = (jobIds) =>
-    combineStops(...jobIds.split(",").map((jobId) => watchThread(jobId, user.id)));
+    combineCleanups(...jobIds.split(",").map((jobId) => watchThread(jobId, user.id)));
 
-  return combineStops(
+  return combineCleanups(
     watchThread(getSupportThreadId(user.id), user.id),
     runForValue(useJobCache, selectActiveJobIds, watchJobThreads)
   );

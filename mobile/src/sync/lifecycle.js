@@ -1,6 +1,6 @@
-/** Returns one function that calls each of `stopFunctions`. */
-export function combineStops(...stopFunctions) {
-  return () => stopFunctions.forEach((stop) => stop());
+/** Returns one function that calls each of `cleanups`. */
+export function combineCleanups(...cleanups) {
+  return () => cleanups.forEach((cleanup) => cleanup());
 }
 
 /**
@@ -20,7 +20,7 @@ export function runForValue(store, selectValue, start) {
   }
 
   applyState();
-  return combineStops(store.subscribe(applyState), () => stopCurrent?.());
+  return combineCleanups(store.subscribe(applyState), () => stopCurrent?.());
 }
 
 /** Returns a rejection handler for background work that the next trigger repeats anyway. */

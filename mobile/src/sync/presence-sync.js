@@ -12,7 +12,7 @@ import {
   useLocationStore
 } from "@/state/location-store";
 import { startHeartbeat } from "@/sync/heartbeat";
-import { combineStops, logFailure, runForValue } from "@/sync/lifecycle";
+import { combineCleanups, logFailure, runForValue } from "@/sync/lifecycle";
 
 const ACCESS_CHECK_INTERVAL_MS = 3000;
 
@@ -30,18 +30,18 @@ function trackPosition() {
   }
 
   startBackgroundUpdates();
-  return combineStops(
+  return combineCleanups(
     location.watchPosition(setPosition, markFixLost),
     subscribeToResume(startBackgroundUpdates),
     () => location.stopBackgroundUpdates().catch(logFailure("stopping background location"))
   );
 }
 
-function startShift(driverId) {
+function startPresenceTracking(driverId) {
   // Polled, because Android's quick settings turn location off without leaving the app.
   const accessTimer = setInterval(refreshLocationAccess, ACCESS_CHECK_INTERVAL_MS);
   refreshLocationAccess();
-  return combineStops(
+  return combineCleanups(
     () => clearInterval(accessTimer),
     subscribeToResume(refreshLocationAccess),
     runForValue(useLocationStore, (state) => state.access === "precise", trackPosition),
@@ -52,13 +52,13 @@ function startShift(driverId) {
 export function syncPresence(driver) {
   const handlePresence = (presence) =>
     useDriverStore.setState({ isOnline: presence?.online ?? false });
-  return combineStops(
+  return combineCleanups(
     listenToDocument(getPresenceRef(driver.id), handlePresence),
     runForValue(useJobCache, (state) => selectActiveJob(state)?.id, setCurrentJobId),
     runForValue(
       useDriverStore,
       (state) => state.isOnline,
-      () => startShift(driver.id)
+      () => startPresenceTracking(driver.id)
     )
   );
 }

@@ -1,10 +1,11 @@
 import { getAdapters } from "@/adapters/registry";
 import { callFunction } from "@/api/requests";
 import { i18n } from "@/i18n";
+import { scheduleRetry } from "@/realtime/retry";
 import { useChatStore } from "@/state/chat-store";
 import { subscribeToResume } from "@/state/connection-store";
 import { usePushStore } from "@/state/push-store";
-import { combineStops, logFailure } from "@/sync/lifecycle";
+import { combineCleanups } from "@/sync/lifecycle";
 
 function shouldAlert({ type, threadId }) {
   return !(type === "message" && threadId === useChatStore.getState().openThreadId);
@@ -14,6 +15,7 @@ function shouldAlert({ type, threadId }) {
 export function syncPush() {
   const { push } = getAdapters();
   let registeredToken;
+  let cancelRetry;
   let isStopped = false;
 
   async function registerDevice(canPrompt) {
@@ -30,16 +32,22 @@ export function syncPush() {
     registeredToken = token;
   }
 
-  const refreshRegistration = (canPrompt) =>
-    registerDevice(canPrompt).catch(logFailure("push registration"));
+  function refreshRegistration(canPrompt, attemptCount = 1) {
+    cancelRetry?.();
+    registerDevice(canPrompt).catch(() => {
+      if (isStopped) return;
+      cancelRetry = scheduleRetry(attemptCount, () => refreshRegistration(false, attemptCount + 1));
+    });
+  }
 
   refreshRegistration(true);
-  return combineStops(
+  return combineCleanups(
     subscribeToResume(() => refreshRegistration(false)),
     push.onMessage(shouldAlert),
     push.dismissAll,
     () => {
       isStopped = true;
+      cancelRetry?.();
     }
   );
 }

@@ -6,7 +6,7 @@ import { syncConnection } from "@/sync/connection-sync";
 import { syncInbox } from "@/sync/inbox-sync";
 import { syncJobs } from "@/sync/job-sync";
 import { syncLanguage } from "@/sync/language-sync";
-import { combineStops, runForValue } from "@/sync/lifecycle";
+import { combineCleanups, runForValue } from "@/sync/lifecycle";
 import { syncOutbox } from "@/sync/outbox-sync";
 import { syncPresence } from "@/sync/presence-sync";
 import { syncPush } from "@/sync/push-sync";
@@ -23,7 +23,9 @@ const PROCESSES_BY_ROLE = {
 let startup;
 
 function startUserProcesses(role) {
-  return combineStops(...PROCESSES_BY_ROLE[role].map((startProcess) => startProcess(getProfile())));
+  return combineCleanups(
+    ...PROCESSES_BY_ROLE[role].map((startProcess) => startProcess(getProfile()))
+  );
 }
 
 async function startProcesses(adapters) {

@@ -8,6 +8,7 @@ import { View } from "react-native";
 
 import { getViewport, useMapCamera } from "@/adapters/map-view/map-camera";
 import { fonts, mapColors } from "@/design/tokens";
+import { useLanguage } from "@/i18n/use-language";
 
 import {
   DriverMarker,
@@ -60,7 +61,8 @@ function RoadSourceNote({ bottom }) {
 
 /** The browser's stand-in for `MapView`, with the same props. */
 export function LeafletMapView(props) {
-  const { markers = [], driverPosition, route, isInteractive = true, language = "en" } = props;
+  const { markers = [], driverPosition, route, isInteractive = true } = props;
+  const { language } = useLanguage();
   const containerRef = useRef(null);
   const isMovingCameraRef = useRef(false);
   const [map, setMap] = useState(null);
@@ -97,7 +99,6 @@ export function LeafletMapView(props) {
   useLeafletEvents(map, {
     dragstart: handleUserPan,
     zoomstart: () => !isMovingCameraRef.current && handleUserPan(),
-    click: ({ latlng }) => props.onPress?.({ ...latlng }),
     moveend: reportCenter
   });
 

@@ -122,10 +122,10 @@ function getLabelledTowns(map) {
   const visibleTowns = getGazetteer().towns.filter(({ lat, lng }) => bounds.contains([lat, lng]));
   const labelledTowns = [];
   for (const town of visibleTowns.sort((first, second) => second.population - first.population)) {
-    const isCrowded = labelledTowns.some(
+    const hasLabelCollision = labelledTowns.some(
       (other) => map.project(other).distanceTo(map.project(town)) < MIN_TOWN_NAME_SPACING
     );
-    if (!isCrowded) labelledTowns.push(town);
+    if (!hasLabelCollision) labelledTowns.push(town);
   }
   return labelledTowns;
 }

@@ -6,7 +6,7 @@ import { mapColors } from "@/design/tokens";
 
 import { getViewport, useMapCamera } from "./map-camera";
 import { GOOGLE_MAP_STYLE } from "./map-theme";
-import { getMapPoint, toNativeRegion, toPoint } from "./native-coordinates";
+import { getMapPoint, toNativeRegion } from "./native-coordinates";
 import { DriverMarker, PinMarker, RouteLine } from "./native-overlays";
 import { PinDragHandle } from "./pin-drag-handle";
 
@@ -23,7 +23,6 @@ export function MapView({
   padding,
   isInteractive = true,
   onUserPan,
-  onPress,
   onCenterChange
 }) {
   const [map, setMap] = useState(null);
@@ -47,10 +46,6 @@ export function MapView({
 
   function moveCamera(nextRegion, { isAnimated }) {
     map.animateToRegion(toNativeRegion(nextRegion), isAnimated ? CAMERA_DURATION_MS : 0);
-  }
-
-  function handlePress({ nativeEvent }) {
-    if (nativeEvent.action !== "marker-press") onPress?.(toPoint(nativeEvent.coordinate));
   }
 
   function handleCameraMoveStart(_region, { isGesture }) {
@@ -87,7 +82,7 @@ export function MapView({
         showsIndoors={false}
         poiClickEnabled={false}
         onMapReady={() => setIsReady(true)}
-        onPress={handlePress}
+
         onRegionChangeStart={handleCameraMoveStart}
         onRegionChangeComplete={handleCameraMoveEnd}
         // Only Google Maps reports `isGesture`, so Apple Maps needs these two events.

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 
-const GLIDE_DURATION_MS = 1200;
+const ANIMATION_DURATION_MS = 1200;
 
 function interpolatePosition(start, end, fraction) {
   const shortestTurn = ((end.heading - start.heading + 540) % 360) - 180;
@@ -29,7 +29,7 @@ export function useAnimatedPosition({ lat, lng, heading }) {
     const target = { lat, lng, heading };
     const startMs = performance.now();
     let frameId = requestAnimationFrame(function drawFrame() {
-      const fraction = (performance.now() - startMs) / GLIDE_DURATION_MS;
+      const fraction = (performance.now() - startMs) / ANIMATION_DURATION_MS;
       setPosition(fraction < 1 ? interpolatePosition(start, target, fraction) : target);
       if (fraction < 1) frameId = requestAnimationFrame(drawFrame);
     });

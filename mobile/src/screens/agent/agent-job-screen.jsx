@@ -1,4 +1,3 @@
-import { getDropPoint, getPickupPoint } from "@shayyal/backend/domain/geometry";
 import { canReassignJob, isActiveStatus } from "@shayyal/backend/domain/job-status";
 import { isolateLeftToRight } from "@shayyal/backend/domain/text";
 import { router } from "expo-router";
@@ -21,7 +20,7 @@ import { CancelJobButton } from "@/screens/job/cancel-job-button";
 import { JobOverview } from "@/screens/job/job-overview";
 import { JobRoute } from "@/screens/job/job-route";
 import { JobTimeline } from "@/screens/job/job-timeline";
-import { useTripMap } from "@/screens/job/use-trip-map";
+import { useJobMap } from "@/screens/job/use-trip-map";
 import { useClockValue } from "@/state/server-clock";
 
 /** Reads the phone from the user document, because a job has it only while active. */
@@ -40,7 +39,7 @@ function PartyRow({ userId, party, roleLabel }) {
 
 function AgentJob({ job }) {
   const { t } = useTranslation();
-  const tripMap = useTripMap(getPickupPoint(job), getDropPoint(job), job.polyline);
+  const tripMap = useJobMap(job);
   const positionStore = useDriverPosition(isActiveStatus(job.status) ? job.driverId : null);
   const stuckReason = useClockValue((nowMs) =>
     getStuckReason(job, positionStore.getState().position?.updatedAt, nowMs)

@@ -38,7 +38,7 @@ function AgentJobCard({ job, stuckReason }) {
 const renderRow = ({ item }) => <AgentJobCard job={item.job} stuckReason={item.stuckReason} />;
 
 /** Returns a row for each of `jobs`, stuck ones first. */
-function useTriagedRows(jobs) {
+function usePrioritizedRows(jobs) {
   const presenceTimes = usePresenceTimes(
     useMemo(() => jobs.flatMap((job) => job.driverId ?? []), [jobs])
   );
@@ -58,7 +58,7 @@ export function AgentJobsScreen() {
   const { t } = useTranslation();
   const searching = useSearchingJobs();
   const active = useAllActiveJobs();
-  const rows = useTriagedRows(
+  const rows = usePrioritizedRows(
     useMemo(
       () => [...(searching.data ?? []), ...(active.data ?? [])],
       [searching.data, active.data]
@@ -77,10 +77,14 @@ export function AgentJobsScreen() {
         data={rows}
         renderItem={renderRow}
         onEndReached={loadMore}
-        ListEmptyComponent={
+        ListFooterComponentStyle={{ flexGrow: 1 }}
+        ListFooterComponent={
           pendingQuery ? (
             <PendingState error={pendingQuery.error} onRetry={pendingQuery.retry} />
-          ) : (
+          ) : null
+        }
+        ListEmptyComponent={
+          pendingQuery ? null : (
             <StateMessage
               icon="circle-check"
               tone="success"

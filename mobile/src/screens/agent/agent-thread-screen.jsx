@@ -22,7 +22,7 @@ import { watchThread } from "@/sync/inbox-sync";
 function CloseThreadButton({ threadId }) {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const closing = useMutation({
+  const closeMutation = useMutation({
     mutationFn: () => callFunction("closeSupportThread", { threadId }),
     onSuccess: navigateBack
   });
@@ -41,10 +41,10 @@ function CloseThreadButton({ threadId }) {
           confirm={{
             variant: "primary",
             label: t("agent.closeThread"),
-            isBusy: closing.isPending,
-            onPress: closing.mutate
+            isBusy: closeMutation.isPending,
+            onPress: closeMutation.mutate
           }}
-          error={closing.error}
+          error={closeMutation.error}
           onClose={() => setIsSheetOpen(false)}
         />
       )}

@@ -18,11 +18,11 @@ import { Text } from "@/components/text";
 import { formatDistance, formatPrice } from "@/i18n/format";
 import { JobRoute } from "@/screens/job/job-route";
 
-function AssignmentSheet({ job, driver, onRefused, onClose }) {
+function AssignmentSheet({ job, driver, onError, onClose }) {
   const { t } = useTranslation();
   const assignment = useMutation({
     mutationFn: () => callFunction("reassignJob", { jobId: job.id, driverId: driver.driverId }),
-    onError: () => onRefused(),
+    onError: () => onError(),
     onSuccess() {
       onClose();
       navigateBack();
@@ -98,7 +98,7 @@ function DriverChoice({ job }) {
         <AssignmentSheet
           job={job}
           driver={selectedDriver}
-          onRefused={refetch}
+          onError={refetch}
           onClose={() => setSelectedDriver(null)}
         />
       ) : null}

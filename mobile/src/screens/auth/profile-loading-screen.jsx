@@ -1,5 +1,7 @@
 import { useTranslation } from "react-i18next";
 
+import { signOutLocally } from "@/api/account";
+import { Button } from "@/components/button";
 import { PendingState } from "@/components/pending-state";
 import { Screen } from "@/components/screen";
 import { ScreenHeader } from "@/components/screen-header";
@@ -9,7 +11,17 @@ import { Logo } from "@/design/artwork/logo";
 export function ProfileLoadingScreen() {
   const { t } = useTranslation();
   return (
-    <Screen header={<ScreenHeader leading={<Logo size={44} />} title={t("common.appName")} />}>
+    <Screen
+      footer={
+        <Button
+          variant="link"
+          isSmall
+          label={t("onboarding.useOtherEmail")}
+          onPress={signOutLocally}
+        />
+      }
+      header={<ScreenHeader leading={<Logo size={44} />} title={t("common.appName")} />}
+    >
       <PendingState />
     </Screen>
   );

@@ -5,6 +5,7 @@ import { ScrollView } from "react-native";
 import { useShallow } from "zustand/react/shallow";
 
 import { Banner } from "@/components/banner";
+import { ErrorBanner } from "@/components/error-banner";
 import { PendingState } from "@/components/pending-state";
 import { Screen } from "@/components/screen";
 import { useThreadMessages } from "@/realtime/use-thread-messages";
@@ -15,7 +16,7 @@ import { useConnectionStore } from "@/state/connection-store";
 import { useOutboxStore } from "@/state/outbox-store";
 
 /** While the thread is on screen, marks it as read and silences its push alerts. */
-function useVisibleThread(threadId, latestSentAt) {
+function useVisibleThread(threadId, latestSentAt = 0) {
   const isFocused = useIsFocused();
   const isVisible = useConnectionStore((state) => state.isInForeground) && isFocused;
 
@@ -26,7 +27,7 @@ function useVisibleThread(threadId, latestSentAt) {
   }, [isVisible, threadId]);
 
   useEffect(() => {
-    if (isVisible && latestSentAt) markThreadRead(threadId, latestSentAt);
+    if (isVisible) markThreadRead(threadId, latestSentAt);
   }, [isVisible, threadId, latestSentAt]);
 }
 
@@ -36,13 +37,14 @@ function Conversation({ threadId, notice, emptyState }) {
     messages: storedMessages,
     hasOlder,
     error,
+    olderPageError,
     loadOlder,
     retry
   } = useThreadMessages(threadId);
   const queuedMessages = useOutboxStore(
     useShallow((state) => state.messages.filter((message) => message.threadId === threadId))
   );
-  useVisibleThread(threadId, storedMessages?.[0]?.sentAt);
+  useVisibleThread(threadId, storedMessages?.find(({ sentAt }) => sentAt)?.sentAt);
 
   const unsentMessages = queuedMessages.filter(
     ({ id }) => !storedMessages?.some((stored) => stored.id === id)
@@ -51,11 +53,17 @@ function Conversation({ threadId, notice, emptyState }) {
 
   if (messages.length > 0) {
     return (
-      <MessageList
-        messages={messages}
-        notice={hasOlder ? t("common.loading") : notice}
-        onEndReached={loadOlder}
-      />
+      <>
+        <ErrorBanner
+          error={olderPageError}
+          action={{ label: t("common.tryAgain"), onPress: loadOlder }}
+        />
+        <MessageList
+          messages={messages}
+          notice={hasOlder ? t("common.loading") : notice}
+          onEndReached={olderPageError ? undefined : loadOlder}
+        />
+      </>
     );
   }
   return (

@@ -5,8 +5,9 @@ import { ScreenHeader } from "@/components/screen-header";
 import { StateMessage } from "@/components/state-message";
 import { joinParts } from "@/i18n/format";
 import { Chat } from "@/screens/chat/chat";
+import { SupportButton } from "@/screens/chat/support-button";
 import { CallButton } from "@/screens/job/call-button";
-import { getCounterpart } from "@/screens/job/job-display";
+import { getCounterpart } from "@/screens/job/job-parties";
 import { JobRoute } from "@/screens/job/job-route";
 import { useProfile } from "@/state/session-store";
 
@@ -14,7 +15,7 @@ const QUICK_REPLY_KEYS_BY_ROLE = {
   customer: ["im_here", "where_are_you", "call_me"],
   driver: ["on_my_way", "im_here", "where_are_you"]
 };
-const LOADED_QUICK_REPLY_KEYS = ["where_are_you", "call_me", "thank_you"];
+const IN_PROGRESS_QUICK_REPLY_KEYS = ["where_are_you", "call_me", "thank_you"];
 
 function JobChat({ job }) {
   const { t } = useTranslation();
@@ -31,6 +32,7 @@ function JobChat({ job }) {
           subtitle={joinParts([t(`service.${job.service}`), t(`status.${job.status}`)])}
         >
           <CallButton phone={counterpart?.phone} />
+          <SupportButton jobId={job.id} />
         </ScreenHeader>
       }
       notice={t("chat.retention")}
@@ -43,7 +45,7 @@ function JobChat({ job }) {
         />
       }
       quickReplyKeys={
-        job.status === "in_progress" ? LOADED_QUICK_REPLY_KEYS : QUICK_REPLY_KEYS_BY_ROLE[role]
+        job.status === "in_progress" ? IN_PROGRESS_QUICK_REPLY_KEYS : QUICK_REPLY_KEYS_BY_ROLE[role]
       }
       readOnlyReason={isOpen ? null : t("chat.readOnly")}
     />

@@ -24,17 +24,22 @@ export function getTextDirection(text) {
   return hasArabicLetters(text.match(FIRST_LETTER)?.[0] ?? "") ? "rtl" : "ltr";
 }
 
+function getDeliveryStatus({ status = "waiting", sentAt, deliveredAt }) {
+  if (!sentAt) return status;
+  return deliveredAt ? "delivered" : "sent";
+}
+
 function getBubbleClass(isOwn, status) {
   if (!isOwn) return "bg-raised";
   return status === "failed" ? "bg-danger/20" : "bg-indigo";
 }
 
-/** `message` is a stored message, or a queued one, which has a `status` and no `sentAt`. */
+/** `message` is a stored message, or an unacknowledged one, which has no `sentAt`. */
 export const MessageBubble = memo(function MessageBubble({ message, isOwn, startsDay }) {
   const { t } = useTranslation();
   const text = getMessageText(message, useLanguage().language);
   const direction = getTextDirection(text);
-  const status = message.status ?? (message.deliveredAt ? "delivered" : "sent");
+  const status = getDeliveryStatus(message);
   const statusLabel = t(`chat.status.${status}`);
 
   return (

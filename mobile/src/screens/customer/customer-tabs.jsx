@@ -1,11 +1,13 @@
 import { useTranslation } from "react-i18next";
 
 import { FloatingTabs } from "@/components/floating-tabs";
+import { useEndedJobNavigation } from "@/screens/customer/use-ended-job-navigation";
 import { usePushNavigation } from "@/screens/root/use-push-navigation";
 
 export function CustomerTabs() {
   const { t } = useTranslation();
   usePushNavigation("customer");
+  useEndedJobNavigation();
   return (
     <FloatingTabs
       tabs={[

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Button } from "@/components/button";
-import { useLocationRemedy } from "@/components/location-banner";
+import { useLocationRecoveryAction } from "@/components/location-banner";
 import { Screen } from "@/components/screen";
 import { ScreenHeader } from "@/components/screen-header";
 import { StateMessage } from "@/components/state-message";
@@ -13,7 +13,7 @@ import { useLocationStore } from "@/state/location-store";
 
 function LocationPrompt({ job, access }) {
   const { t } = useTranslation();
-  const remedy = useLocationRemedy(access);
+  const recoveryAction = useLocationRecoveryAction(access);
   useAnnouncement(t("location.blockedTitle"));
   return (
     <Screen
@@ -23,7 +23,7 @@ function LocationPrompt({ job, access }) {
           <SupportButton jobId={job.id} />
         </ScreenHeader>
       }
-      footer={<Button {...remedy} />}
+      footer={<Button {...recoveryAction} />}
     >
       <StateMessage
         icon="locate-off"

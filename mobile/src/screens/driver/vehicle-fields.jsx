@@ -74,7 +74,7 @@ export function CapacityField({ control }) {
 export function PhotoField({ control }) {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name: "photoUrl" });
-  const picking = useMutation({
+  const photoMutation = useMutation({
     mutationFn: () => getAdapters().pickPhoto(),
     onSuccess(photoUrl) {
       if (photoUrl) field.onChange(photoUrl);
@@ -85,7 +85,7 @@ export function PhotoField({ control }) {
     <Section title={t("vehicle.photo")}>
       <Card
         padding="none"
-        onPress={() => picking.mutate()}
+        onPress={() => photoMutation.mutate()}
         className={`h-36 items-center ${field.value ? "justify-end" : "justify-center"}`}
       >
         {field.value ? (
@@ -99,7 +99,7 @@ export function PhotoField({ control }) {
         </View>
       </Card>
       <FieldError
-        message={picking.isError ? t("vehicle.photoFailed") : formatIssue(fieldState.error)}
+        message={photoMutation.isError ? t("vehicle.photoFailed") : formatIssue(fieldState.error)}
       />
     </Section>
   );

@@ -1,5 +1,5 @@
 import { noteSchema } from "@shayyal/backend/domain/field-schemas";
-import { canCancelJob } from "@shayyal/backend/domain/job-status";
+import { canCancelJob, isFinishedStatus } from "@shayyal/backend/domain/job-status";
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -13,7 +13,7 @@ import { Text } from "@/components/text";
 import { TextField } from "@/components/text-field";
 import { Touchable } from "@/components/touchable";
 import { formatIssue } from "@/i18n/format-error";
-import { CANCEL_REASONS_BY_ROLE } from "@/screens/job/job-display";
+import { CANCEL_REASONS_BY_ROLE } from "@/screens/job/cancel-reasons";
 import { useProfile } from "@/state/session-store";
 
 function ReasonList({ reasons, value, onChange }) {
@@ -36,7 +36,7 @@ function ReasonList({ reasons, value, onChange }) {
   );
 }
 
-/** Cancels `job` after a confirmation. Renders nothing when the user's role may not cancel it. */
+/** Cancels `job` after a confirmation. An open sheet says so if it becomes too late to cancel. */
 export function CancelJobButton({ job }) {
   const { t } = useTranslation();
   const { role } = useProfile();
@@ -45,7 +45,8 @@ export function CancelJobButton({ job }) {
   const cancellation = useMutation({
     mutationFn: () => callFunction("cancelJob", { jobId: job.id, cancelNote })
   });
-  if (!canCancelJob(job.status, role)) return null;
+  const canCancel = canCancelJob(job.status, role);
+  if (isFinishedStatus(job.status)) return null;
 
   const isAgent = role === "agent";
   const noteIssue = noteSchema.safeParse(cancelNote).error?.issues[0];
@@ -53,20 +54,22 @@ export function CancelJobButton({ job }) {
 
   return (
     <>
-      <Button
-        variant="dangerLink"
-        isSmall
-        requiresNetwork
-        label={role === "customer" ? t("cancel.request") : t("cancel.job")}
-        onPress={() => setIsSheetOpen(true)}
-      />
+      {canCancel && (
+        <Button
+          variant="dangerLink"
+          isSmall
+          requiresNetwork
+          label={role === "customer" ? t("cancel.request") : t("cancel.job")}
+          onPress={() => setIsSheetOpen(true)}
+        />
+      )}
       {isSheetOpen && (
         <ConfirmationSheet
           title={role === "customer" ? t("cancel.requestTitle") : t("cancel.jobTitle")}
-          body={t(`cancel.body.${role}`)}
+          body={canCancel ? t(`cancel.body.${role}`) : t("errors.cancel_not_allowed")}
           confirm={{
             label: t("cancel.confirm"),
-            isDisabled: isNoteInvalid,
+            isDisabled: !canCancel || isNoteInvalid,
             isBusy: cancellation.isPending,
             onPress: cancellation.mutate
           }}

@@ -4,14 +4,14 @@ import { View } from "react-native";
 import { Banner } from "@/components/banner";
 import { Button } from "@/components/button";
 import { Card } from "@/components/card";
-import { RouteStops } from "@/components/route-stops";
 import { Screen } from "@/components/screen";
 import { ServiceArt } from "@/components/service-art";
 import { Text } from "@/components/text";
 import { useAnnouncement } from "@/components/use-announcement";
 import { usePageInsets } from "@/design/use-page-insets";
 import { formatFirstName, formatPrice } from "@/i18n/format";
-import { getJobStops, isRatingDue } from "@/screens/job/job-display";
+import { isRatingDue } from "@/screens/job/job-parties";
+import { JobRouteStops } from "@/screens/job/job-route-stops";
 import { RatingButton, RatingFields, useRating } from "@/screens/job/rating-form";
 import { useProfile } from "@/state/session-store";
 
@@ -22,7 +22,6 @@ export function CompletedJob({ job, header, hasTabBar, onDone }) {
   const { isCompact } = usePageInsets();
   const rating = useRating(job);
   const isDue = isRatingDue(job, userId);
-  const { pickup, drop } = getJobStops(job);
   useAnnouncement(t("completed.title"));
 
   const footer = isDue ? (
@@ -52,7 +51,7 @@ export function CompletedJob({ job, header, hasTabBar, onDone }) {
         <Banner tone="success" icon="circle-check" message={t("rating.thanks")} />
       )}
       <Card>
-        <RouteStops pickup={{ title: pickup.address }} drop={{ title: drop.address }} />
+        <JobRouteStops job={job} />
       </Card>
     </Screen>
   );

@@ -1,17 +1,20 @@
 import { Card } from "@/components/card";
 import { Divider } from "@/components/divider";
-import { RouteStops } from "@/components/route-stops";
 import { Text } from "@/components/text";
+import { formatPrice, formatPriceRange } from "@/i18n/format";
 import { formatDateTime } from "@/i18n/format-time";
 import { useLanguage } from "@/i18n/use-language";
-import { formatJobPrice, getJobStops } from "@/screens/job/job-display";
+import { JobRouteStops } from "@/screens/job/job-route-stops";
 import { ServiceSummary } from "@/screens/job/service-summary";
 import { StatusTag } from "@/screens/job/status-tag";
+
+function formatJobPrice({ agreedPrice, estMin, estMax }) {
+  return agreedPrice === null ? formatPriceRange(estMin, estMax) : formatPrice(agreedPrice);
+}
 
 export function JobCard({ job, onPress, children }) {
   // Re-renders the formatted values when the language changes.
   useLanguage();
-  const { pickup, drop } = getJobStops(job);
   return (
     <Card testID={`job-${job.id}`} onPress={onPress} className="gap-3">
       <ServiceSummary
@@ -22,7 +25,7 @@ export function JobCard({ job, onPress, children }) {
         <StatusTag status={job.status} />
       </ServiceSummary>
       <Divider />
-      <RouteStops pickup={{ title: pickup.address }} drop={{ title: drop.address }} />
+      <JobRouteStops job={job} />
       {children}
     </Card>
   );

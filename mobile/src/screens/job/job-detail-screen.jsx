@@ -1,4 +1,4 @@
-import { getDropPoint, getPickupPoint } from "@shayyal/backend/domain/geometry";
+import { isFinishedStatus } from "@shayyal/backend/domain/job-status";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
@@ -11,19 +11,16 @@ import { Plate } from "@/components/plate";
 import { Screen } from "@/components/screen";
 import { ScreenHeader } from "@/components/screen-header";
 import { Section } from "@/components/section";
-import { useLanguage } from "@/i18n/use-language";
 import { openSupport } from "@/screens/chat/support-button";
 import { requestAgain } from "@/screens/customer/booking/request-again";
-import { getCounterpart, isRatingDue } from "@/screens/job/job-display";
 import { JobOverview } from "@/screens/job/job-overview";
+import { getCounterpart, isRatingDue } from "@/screens/job/job-parties";
 import { JobRoute } from "@/screens/job/job-route";
 import { JobTimeline } from "@/screens/job/job-timeline";
 import { PriceBreakdown } from "@/screens/job/price-breakdown";
 import { RatingButton, RatingFields, useRating } from "@/screens/job/rating-form";
-import { useTripMap } from "@/screens/job/use-trip-map";
+import { useJobMap } from "@/screens/job/use-trip-map";
 import { useProfile } from "@/state/session-store";
-
-const MAP_PADDING = { top: 0, bottom: 0 };
 
 function RatingCard({ job }) {
   const rating = useRating(job);
@@ -37,10 +34,9 @@ function RatingCard({ job }) {
 
 function JobDetail({ job }) {
   const { t } = useTranslation();
-  const { language } = useLanguage();
   const { id: userId, role } = useProfile();
   const { MapView } = getAdapters();
-  const map = useTripMap(getPickupPoint(job), getDropPoint(job), job.polyline);
+  const map = useJobMap(job);
   const counterpart = getCounterpart(job, role);
   const isCustomer = role === "customer";
 
@@ -48,7 +44,8 @@ function JobDetail({ job }) {
     <Screen
       header={<ScreenHeader title={t("job.detailTitle")} />}
       footer={
-        isCustomer && (
+        isCustomer &&
+        isFinishedStatus(job.status) && (
           <Button
             icon="rotate-ccw"
             label={t("home.requestAgain")}
@@ -58,7 +55,7 @@ function JobDetail({ job }) {
       }
     >
       <Card padding="none" className="h-48">
-        <MapView {...map} language={language} padding={MAP_PADDING} isInteractive={false} />
+        <MapView {...map} isInteractive={false} />
       </Card>
       <JobOverview job={job} />
       {counterpart ? (

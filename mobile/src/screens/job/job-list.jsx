@@ -29,7 +29,7 @@ export function JobList({ unfinishedJobs = [], emptyState }) {
     ...unfinishedJobs.filter((job) => getSectionName(job) === "scheduled"),
     ...pastJobs
   ];
-  const isComplete = history.data !== undefined && !history.hasNextPage;
+  const isComplete = history.data !== undefined && !history.hasNextPage && !history.isError;
 
   function renderJob({ item: job, index }) {
     const card = <JobCard job={job} onPress={() => openJob(job)} />;
@@ -57,7 +57,7 @@ export function JobList({ unfinishedJobs = [], emptyState }) {
         isComplete ? null : (
           <PendingState
             error={history.error}
-            onRetry={history.data ? loadNextPage : history.refetch}
+            onRetry={history.isFetchNextPageError ? loadNextPage : history.refetch}
           />
         )
       }

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { Card } from "@/components/card";
 import { Text } from "@/components/text";
 import { formatDateTime } from "@/i18n/format-time";
-import { formatCancelNote } from "@/screens/job/job-display";
+import { formatCancelNote } from "@/screens/job/cancel-reasons";
 
 export function JobTimeline({ job }) {
   const { t } = useTranslation();

@@ -16,7 +16,7 @@ import { Touchable } from "@/components/touchable";
 import { useSchemaForm } from "@/components/use-schema-form";
 import { formatFirstName } from "@/i18n/format";
 import { formatIssue } from "@/i18n/format-error";
-import { getCounterpart } from "@/screens/job/job-display";
+import { getCounterpart } from "@/screens/job/job-parties";
 import { useProfile } from "@/state/session-store";
 
 const STAR_COUNTS = Array.from({ length: MAX_STARS }, (_, index) => index + 1);

@@ -6,7 +6,13 @@ import { useMemo } from "react";
 import { useStore } from "zustand";
 
 import { fetchRoute } from "@/api/routes";
-import { createStopMarker } from "@/screens/job/job-display";
+import { createStopMarker } from "@/screens/job/job-stops";
+
+const MAX_ROUTE_AGE_MS = 3 * ETA_REFRESH_INTERVAL_MS;
+
+function isRecentRoadRoute({ data, dataUpdatedAt }) {
+  return data?.isApproximate === false && Date.now() - dataUpdatedAt < MAX_ROUTE_AGE_MS;
+}
 
 /**
  * Returns the driver's `nextStop` ("pickup" or "drop"), the remaining `route` to it, refreshed
@@ -22,9 +28,12 @@ export function useLiveRoute(job, positionStore) {
     enabled: hasPosition,
     staleTime: ETA_REFRESH_INTERVAL_MS,
     refetchInterval: ETA_REFRESH_INTERVAL_MS,
-    async queryFn() {
+    async queryFn({ client, queryKey }) {
       const origin = positionStore.getState().position;
       const remainingRoute = await fetchRoute(origin, { lat, lng });
+      if (remainingRoute.isApproximate && isRecentRoadRoute(client.getQueryState(queryKey))) {
+        throw new Error("getRoute failed, so the previous road route stays");
+      }
       return {
         ...remainingRoute,
         points: getRoutePoints(remainingRoute.polyline, origin, { lat, lng })

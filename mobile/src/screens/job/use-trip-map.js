@@ -1,7 +1,8 @@
+import { createStopMarker } from "@/screens/job/job-stops";
+
+import { getDropPoint, getPickupPoint } from "@shayyal/backend/domain/geometry";
 import { getRoutePoints } from "@shayyal/backend/domain/route";
 import { useMemo } from "react";
-
-import { createStopMarker } from "@/screens/job/job-display";
 
 /** Returns the map props that show a whole trip. An undefined `polyline` is still loading. */
 export function useTripMap(pickup, drop, polyline) {
@@ -19,3 +20,5 @@ export function useTripMap(pickup, drop, polyline) {
     };
   }, [pickup.lat, pickup.lng, drop.lat, drop.lng, polyline]);
 }
+
+export const useJobMap = (job) => useTripMap(getPickupPoint(job), getDropPoint(job), job.polyline);

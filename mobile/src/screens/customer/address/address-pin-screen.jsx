@@ -8,11 +8,8 @@ import { Icon } from "@/components/icon";
 import { MapScreen } from "@/components/map-screen";
 import { ScreenHeader } from "@/components/screen-header";
 import { Text } from "@/components/text";
-import {
-  createStop,
-  useAddressTarget,
-  useSearchOrigin
-} from "@/screens/customer/address/address-target";
+import { useAddressTarget, useSearchOrigin } from "@/screens/customer/address/address-target";
+import { createStop } from "@/screens/job/job-stops";
 import { useBookingStore } from "@/state/booking-store";
 
 /** The bottom padding equals the pin's height, which puts its tip on the centre of the map. */

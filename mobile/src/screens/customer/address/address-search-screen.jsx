@@ -5,6 +5,7 @@ import { View } from "react-native";
 
 import { ErrorBanner } from "@/components/error-banner";
 import { ListRow } from "@/components/list-row";
+import { PendingState } from "@/components/pending-state";
 import { Screen } from "@/components/screen";
 import { ScreenHeader } from "@/components/screen-header";
 import { Section } from "@/components/section";
@@ -13,16 +14,14 @@ import { StateMessage } from "@/components/state-message";
 import { TextField } from "@/components/text-field";
 import { useLanguage } from "@/i18n/use-language";
 import { prepareSearchIndex, searchAddresses } from "@/maps/address-search";
-import {
-  createStop,
-  useAddressTarget,
-  useSearchOrigin
-} from "@/screens/customer/address/address-target";
+import { useAddressTarget, useSearchOrigin } from "@/screens/customer/address/address-target";
 import {
   toSuggestion,
   useAddressSuggestions
 } from "@/screens/customer/address/use-address-suggestions";
-import { useLocationStore } from "@/state/location-store";
+import { createStop } from "@/screens/job/job-stops";
+import { useIsOffline } from "@/state/connection-store";
+import { selectExactPosition, useLocationStore } from "@/state/location-store";
 
 function SuggestionRows({ items, onSelect }) {
   return (
@@ -60,14 +59,19 @@ function SearchResults({ query, onSelect }) {
 
   if (items.length > 0) return <SuggestionRows items={items} onSelect={onSelect} />;
   return (
-    <StateMessage icon="search" title={t("address.noMatchTitle")} body={t("address.noMatchBody")} />
+    <StateMessage
+      icon="search"
+      title={t("address.noMatchTitle")}
+      body={query.includes("://") ? t("address.linkWithoutPoint") : t("address.noMatchBody")}
+    />
   );
 }
 
 export function AddressSearchScreen() {
   const { t } = useTranslation();
-  const { target, selection } = useAddressTarget();
-  const position = useLocationStore((state) => state.position);
+  const { target, isSavedAddress, selection } = useAddressTarget();
+  const isBlocked = useIsOffline() && isSavedAddress;
+  const position = useLocationStore(selectExactPosition);
   const [query, setQuery] = useState("");
   const [isIndexReady, setIsIndexReady] = useState(false);
   const deferredQuery = useDeferredValue(query).trim();
@@ -77,7 +81,7 @@ export function AddressSearchScreen() {
   }, []);
 
   function renderChoices() {
-    if (selection.isPending) return <Skeleton />;
+    if (isBlocked || (isSavedAddress && selection.isPending)) return <PendingState />;
     if (deferredQuery === "") return <SuggestionGroups onSelect={selection.mutate} />;
     return isIndexReady ? (
       <SearchResults query={deferredQuery} onSelect={selection.mutate} />
@@ -112,7 +116,7 @@ export function AddressSearchScreen() {
           title={t("address.chooseOnMap")}
           onPress={() => router.navigate({ pathname: "/address/pin", params: { target } })}
         />
-        {position && deferredQuery === "" ? (
+        {position && !isBlocked && deferredQuery === "" ? (
           <ListRow
             icon="locate-fixed"
             title={t("address.useCurrent")}

@@ -2,9 +2,7 @@ import { SERVICE_AREA } from "@shayyal/backend/domain/service-area";
 import { useMutation } from "@tanstack/react-query";
 import { router, useLocalSearchParams } from "expo-router";
 
-import { saveAddress } from "@/api/account";
-import { i18n } from "@/i18n";
-import { getAddress } from "@/maps/reverse-geocode";
+import { saveAddress } from "@/api/saved-addresses";
 import { updateDraft, useBookingStore } from "@/state/booking-store";
 import { useLocationStore } from "@/state/location-store";
 import { useProfile } from "@/state/session-store";
@@ -12,12 +10,6 @@ import { useProfile } from "@/state/session-store";
 /** The ids of the saved addresses, in display order, with their icons. */
 export const SAVED_ADDRESS_ICONS = { home: "house", work: "briefcase", garage: "wrench" };
 const TARGETS = ["pickup", "drop", ...Object.keys(SAVED_ADDRESS_ICONS)];
-
-export const createStop = ({ lat, lng }) => ({
-  lat,
-  lng,
-  address: getAddress({ lat, lng }, i18n.language)
-});
 
 /** `target` is "pickup", "drop", or the id of a saved address. */
 export function openAddressSearch(target) {

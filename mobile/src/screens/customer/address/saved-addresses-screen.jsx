@@ -2,7 +2,7 @@ import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { deleteSavedAddress } from "@/api/account";
+import { deleteSavedAddress } from "@/api/saved-addresses";
 import { Card } from "@/components/card";
 import { ConfirmationSheet } from "@/components/confirmation-sheet";
 import { Icon } from "@/components/icon";
@@ -14,7 +14,7 @@ import { ScreenHeader } from "@/components/screen-header";
 import { Text } from "@/components/text";
 import { useSavedAddresses } from "@/realtime/customer-queries";
 import { openAddressSearch, SAVED_ADDRESS_ICONS } from "@/screens/customer/address/address-target";
-import { localizeAddress } from "@/screens/job/job-display";
+import { localizeAddress } from "@/screens/job/job-stops";
 import { useProfile } from "@/state/session-store";
 
 function RemoveAddressButton({ addressId, address }) {

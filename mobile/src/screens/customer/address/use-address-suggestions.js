@@ -7,7 +7,7 @@ import { useLanguage } from "@/i18n/use-language";
 import { findNearestLandmarks } from "@/maps/address-search";
 import { useSavedAddresses } from "@/realtime/customer-queries";
 import { SAVED_ADDRESS_ICONS, useSearchOrigin } from "@/screens/customer/address/address-target";
-import { getJobStops, localizeAddress } from "@/screens/job/job-display";
+import { getJobStops, localizeAddress } from "@/screens/job/job-stops";
 import { useJobHistory } from "@/screens/job/use-job-history";
 import { useBookingStore } from "@/state/booking-store";
 

@@ -16,16 +16,16 @@ import { ScreenHeader } from "@/components/screen-header";
 import { ServiceArt } from "@/components/service-art";
 import { formatReason } from "@/i18n/format-error";
 import { prepareSearchIndex } from "@/maps/address-search";
-import { createStop, openAddressSearch } from "@/screens/customer/address/address-target";
+import { openAddressSearch } from "@/screens/customer/address/address-target";
 import { DetailsFields } from "@/screens/customer/booking/details-fields";
 import { DropSuggestions } from "@/screens/customer/booking/drop-suggestions";
 import { NoteChip } from "@/screens/customer/booking/note-chip";
 import { ScheduleChip } from "@/screens/customer/booking/schedule-chip";
 import { getDraftError } from "@/screens/customer/booking/validate-draft";
 import { useDevicePosition } from "@/screens/customer/use-device-position";
-import { createStopMarker } from "@/screens/job/job-display";
+import { createStop, createStopMarker } from "@/screens/job/job-stops";
 import { updateDraft, useBookingStore } from "@/state/booking-store";
-import { selectLocationProblem, useLocationStore } from "@/state/location-store";
+import { selectExactPosition, selectIsLocating, useLocationStore } from "@/state/location-store";
 
 function createDraggableMarker(type, point) {
   return createStopMarker(type, point, {
@@ -38,9 +38,8 @@ export function LocationsScreen() {
   const draft = useBookingStore();
   const { service, details, drop } = draft;
   const position = useDevicePosition();
-  const hasExactPosition = useLocationStore(
-    (state) => state.position !== null && !selectLocationProblem(state)
-  );
+  const hasExactPosition = useLocationStore(selectExactPosition) !== null;
+  const isLocating = useLocationStore(selectIsLocating);
 
   // Until the customer moves it, the pickup pin follows the device.
   const pickup = useMemo(
@@ -66,6 +65,7 @@ export function LocationsScreen() {
   }
 
   function getNextAction() {
+    if (!isPickupKnown && isLocating) return { label: t("location.locating"), isBusy: true };
     if (!isPickupKnown)
       return { label: t("booking.confirmPickup"), onPress: () => updateDraft({ pickup }) };
     if (!drop) return { label: t("booking.chooseDrop"), onPress: () => openAddressSearch("drop") };
@@ -95,7 +95,7 @@ export function LocationsScreen() {
         </>
       }
     >
-      {!isPickupKnown && <LocationBanner advice={t("location.checkPin")} />}
+      {!isPickupKnown && <LocationBanner hint={t("location.checkPin")} />}
       <Card padding="dense">
         <RouteStops
           pickup={{

@@ -6,7 +6,7 @@ import { CountBadge } from "@/components/count-badge";
 import { ListRow } from "@/components/list-row";
 import { joinParts } from "@/i18n/format";
 import { requestAgain } from "@/screens/customer/booking/request-again";
-import { getJobStops } from "@/screens/job/job-display";
+import { getJobStops } from "@/screens/job/job-stops";
 import { useJobHistory } from "@/screens/job/use-job-history";
 import { useUnreadCount } from "@/state/chat-store";
 

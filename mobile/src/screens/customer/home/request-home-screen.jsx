@@ -19,7 +19,7 @@ import { usePricing } from "@/realtime/customer-queries";
 import { SupportButton } from "@/screens/chat/support-button";
 import { JobShortcut } from "@/screens/customer/home/job-shortcut";
 import { useDevicePosition } from "@/screens/customer/use-device-position";
-import { createStopMarker } from "@/screens/job/job-display";
+import { createStopMarker } from "@/screens/job/job-stops";
 import { DEFAULT_DETAILS, selectService } from "@/state/booking-store";
 import { useUnfinishedJobs } from "@/state/job-cache";
 import { locateDevice } from "@/state/location-store";
@@ -73,7 +73,7 @@ export function RequestHomeScreen() {
       }
       sheetHeader={<Heading>{t("home.question")}</Heading>}
     >
-      <LocationBanner advice={t("location.placePinByHand")} />
+      <LocationBanner hint={t("location.placePinByHand")} />
       <View className="flex-row gap-2.5">
         {SERVICES.map((service) => {
           const { estMid } = calculateEstimate(pricing[service], DEFAULT_DETAILS[service], 0);

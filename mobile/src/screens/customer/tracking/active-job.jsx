@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { getAdapters } from "@/adapters/registry";
+import { Banner } from "@/components/banner";
 import { Button } from "@/components/button";
 import { Card } from "@/components/card";
 import { Heading } from "@/components/heading";
@@ -11,13 +12,12 @@ import { MapScreen } from "@/components/map-screen";
 import { PersonSummary } from "@/components/person-summary";
 import { Plate } from "@/components/plate";
 import { PushBanner } from "@/components/push-banner";
-import { ScreenHeader } from "@/components/screen-header";
 import { Text } from "@/components/text";
 import { formatFirstName, formatPrice } from "@/i18n/format";
 import { formatDuration } from "@/i18n/format-time";
 import { useDriverPosition } from "@/realtime/use-driver-position";
-import { SupportButton } from "@/screens/chat/support-button";
 import { getShareText } from "@/screens/customer/tracking/share-text";
+import { TrackingHeader } from "@/screens/customer/tracking/tracking-header";
 import { dialPhone } from "@/screens/job/call-button";
 import { CancelJobButton } from "@/screens/job/cancel-job-button";
 import { StalePositionBanner } from "@/screens/job/stale-position-banner";
@@ -65,10 +65,9 @@ export function ActiveJob({ job }) {
     <MapScreen
       map={map}
       header={
-        <ScreenHeader>
+        <TrackingHeader jobId={job.id}>
           <IconButton icon="share" label={t("share.action")} onPress={shareJob} />
-          <SupportButton jobId={job.id} />
-        </ScreenHeader>
+        </TrackingHeader>
       }
       sheetHeader={<ArrivalHeadline job={job} nextStop={nextStop} route={route} />}
       footer={
@@ -104,6 +103,9 @@ export function ActiveJob({ job }) {
           <Plate plate={job.driver.plate} />
         </PersonSummary>
       </Card>
+      {job.isAutoAssigned && job.status === "assigned" ? (
+        <Banner tone="cyan" icon="info" message={t("tracking.autoAssigned")} />
+      ) : null}
       <PushBanner />
     </MapScreen>
   );

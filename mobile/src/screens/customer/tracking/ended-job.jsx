@@ -11,7 +11,7 @@ import { useAnnouncement } from "@/components/use-announcement";
 import { formatPriceRange } from "@/i18n/format";
 import { startDraftFromJob } from "@/screens/customer/booking/request-again";
 import { useJobCreation } from "@/screens/customer/booking/use-job-creation";
-import { formatCancelNote } from "@/screens/job/job-display";
+import { formatCancelNote } from "@/screens/job/cancel-reasons";
 
 /** An expired or cancelled job. Unless the customer ended it, one tap requests it again. */
 export function EndedJob({ job, header }) {

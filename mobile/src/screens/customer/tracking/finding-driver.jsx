@@ -5,7 +5,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { callFunction } from "@/api/requests";
+import { callFunction, getErrorReason } from "@/api/requests";
 import { CardList } from "@/components/card-list";
 import { CountdownRing } from "@/components/countdown";
 import { ErrorBanner } from "@/components/error-banner";
@@ -26,17 +26,21 @@ import {
   mergeOffers
 } from "@/screens/customer/tracking/offer-list-model";
 import { CancelJobButton } from "@/screens/job/cancel-job-button";
-import { createStopMarker } from "@/screens/job/job-display";
 import { JobOverview } from "@/screens/job/job-overview";
+import { createStopMarker } from "@/screens/job/job-stops";
 import { useClockValue } from "@/state/server-clock";
 
-function useListedOffers(jobId) {
+/** An offer stays pending when its driver goes offline, so `unavailableDriverIds` closes it here. */
+function useListedOffers(jobId, unavailableDriverIds) {
   const { data: liveOffers, error, retry } = useJobOffers(jobId);
   const [listing, setListing] = useState({ liveOffers: undefined, offers: [] });
   if (liveOffers && liveOffers !== listing.liveOffers) {
     setListing({ liveOffers, offers: mergeOffers(listing.offers, liveOffers) });
   }
-  return { offers: listing.offers, error, retry };
+  const offers = listing.offers.map((offer) =>
+    unavailableDriverIds.includes(offer.driverId) ? { ...offer, status: "expired" } : offer
+  );
+  return { offers, error, retry };
 }
 
 function SearchHeadline({ title, caption, children }) {
@@ -58,7 +62,8 @@ function SearchHeadline({ title, caption, children }) {
 
 export function FindingDriver({ job, header }) {
   const { t } = useTranslation();
-  const { offers, error, retry } = useListedOffers(job.id);
+  const [unavailableDriverIds, setUnavailableDriverIds] = useState([]);
+  const { offers, error, retry } = useListedOffers(job.id, unavailableDriverIds);
   const windowEndMs = job.searchStartedAt + OFFER_WINDOW_MS;
   const isWindowOpen = useClockValue((nowMs) => nowMs < windowEndMs);
   const acceptance = useMutation({
@@ -67,7 +72,12 @@ export function FindingDriver({ job, header }) {
         jobId: job.id,
         driverId: offer.driverId,
         expectedPrice: offer.price
-      })
+      }),
+    onError(acceptanceError, offer) {
+      if (getErrorReason(acceptanceError) === "driver_unavailable") {
+        setUnavailableDriverIds([...unavailableDriverIds, offer.driverId]);
+      }
+    }
   });
 
   const pendingOffers = offers.filter(isPendingOffer);

@@ -1,4 +1,3 @@
-import { getDropPoint, getPickupPoint } from "@shayyal/backend/domain/geometry";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -11,11 +10,11 @@ import { Text } from "@/components/text";
 import { formatDateTime, formatTime } from "@/i18n/format-time";
 import { CancelJobButton } from "@/screens/job/cancel-job-button";
 import { JobOverview } from "@/screens/job/job-overview";
-import { useTripMap } from "@/screens/job/use-trip-map";
+import { useJobMap } from "@/screens/job/use-trip-map";
 
 export function ScheduledJob({ job, header }) {
   const { t } = useTranslation();
-  const map = useTripMap(getPickupPoint(job), getDropPoint(job), job.polyline);
+  const map = useJobMap(job);
   return (
     <MapScreen
       map={map}

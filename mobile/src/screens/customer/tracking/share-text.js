@@ -2,7 +2,7 @@ import { isolateLeftToRight } from "@shayyal/backend/domain/text";
 
 import { i18n } from "@/i18n";
 import { formatDuration } from "@/i18n/format-time";
-import { getJobStops } from "@/screens/job/job-display";
+import { getJobStops } from "@/screens/job/job-stops";
 
 /** Describes an active `job` for a relative. `route` to `nextStop` is undefined until known. */
 export function getShareText(job, { nextStop, route }) {

@@ -1,21 +1,16 @@
 import { isActiveStatus } from "@shayyal/backend/domain/job-status";
 
 import { navigateBack } from "@/components/navigation";
-import { ScreenHeader } from "@/components/screen-header";
-import { SupportButton } from "@/screens/chat/support-button";
 import { ActiveJob } from "@/screens/customer/tracking/active-job";
 import { EndedJob } from "@/screens/customer/tracking/ended-job";
 import { FindingDriver } from "@/screens/customer/tracking/finding-driver";
 import { ScheduledJob } from "@/screens/customer/tracking/scheduled-job";
+import { TrackingHeader } from "@/screens/customer/tracking/tracking-header";
 import { CompletedJob } from "@/screens/job/completed-job";
 import { JobRoute } from "@/screens/job/job-route";
 
 function TrackedJob({ job }) {
-  const header = (
-    <ScreenHeader>
-      <SupportButton jobId={job.id} />
-    </ScreenHeader>
-  );
+  const header = <TrackingHeader jobId={job.id} />;
 
   if (job.status === "scheduled") return <ScheduledJob job={job} header={header} />;
   if (job.status === "searching") return <FindingDriver job={job} header={header} />;

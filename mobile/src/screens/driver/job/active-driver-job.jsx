@@ -17,14 +17,14 @@ import { IconText } from "@/components/icon-text";
 import { LocationBanner } from "@/components/location-banner";
 import { MapScreen } from "@/components/map-screen";
 import { PersonSummary } from "@/components/person-summary";
-import { RouteStops } from "@/components/route-stops";
 import { Text } from "@/components/text";
 import { formatDetails, formatDistance, formatPrice, joinParts } from "@/i18n/format";
 import { formatDuration } from "@/i18n/format-time";
-import { SupportButton } from "@/screens/chat/support-button";
+import { openSupport, SupportButton } from "@/screens/chat/support-button";
 import { CallButton } from "@/screens/job/call-button";
 import { CancelJobButton } from "@/screens/job/cancel-job-button";
-import { getJobStops } from "@/screens/job/job-display";
+import { JobRouteStops } from "@/screens/job/job-route-stops";
+import { getJobStops } from "@/screens/job/job-stops";
 import { RequestNotes } from "@/screens/job/request-notes";
 import { StatusSteps } from "@/screens/job/status-steps";
 import { useLiveRoute } from "@/screens/job/use-live-route";
@@ -90,7 +90,6 @@ export function ActiveDriverJob({ job }) {
   const { t } = useTranslation();
   const { nextStop, route, map } = useLiveRoute(job, useLocationStore);
   const unreadCount = useUnreadCount(job.id);
-  const { pickup, drop } = getJobStops(job);
 
   return (
     <MapScreen
@@ -115,7 +114,7 @@ export function ActiveDriverJob({ job }) {
           <CallButton phone={job.customer.phone} />
         </View>
       </PersonSummary>
-      <RouteStops pickup={{ title: pickup.address }} drop={{ title: drop.address }} />
+      <JobRouteStops job={job} />
       <View className="gap-1.5">
         <IconText
           icon="truck"
@@ -123,6 +122,14 @@ export function ActiveDriverJob({ job }) {
         />
         <RequestNotes request={job} />
         <CancelJobButton job={job} />
+        {job.status === "arrived" && (
+          <Button
+            variant="link"
+            isSmall
+            label={t("driver.cannotStart")}
+            onPress={() => openSupport(job.id)}
+          />
+        )}
       </View>
     </MapScreen>
   );

@@ -11,8 +11,8 @@ import { useJob } from "@/realtime/use-job";
 import { SupportButton } from "@/screens/chat/support-button";
 import { ActiveDriverJob } from "@/screens/driver/job/active-driver-job";
 import { AssignmentNotice, LostJobNotice } from "@/screens/driver/job/job-notices";
+import { formatCancelNote } from "@/screens/job/cancel-reasons";
 import { CompletedJob } from "@/screens/job/completed-job";
-import { formatCancelNote } from "@/screens/job/job-display";
 import { setCurrentJobId, useDriverStore } from "@/state/driver-store";
 import { useActiveJob } from "@/state/job-cache";
 

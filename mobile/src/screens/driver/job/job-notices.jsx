@@ -1,3 +1,4 @@
+import { useNavigation } from "expo-router";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { Vibration, View } from "react-native";
@@ -11,7 +12,7 @@ import { Text } from "@/components/text";
 import { useAnnouncement } from "@/components/use-announcement";
 import { formatFirstName } from "@/i18n/format";
 import { JobOverview } from "@/screens/job/job-overview";
-import { markAssignmentSeen } from "@/state/driver-store";
+import { markAssignmentSeen, setCurrentJobId } from "@/state/driver-store";
 
 const VIBRATION_PATTERN_MS = [0, 500, 250, 500];
 
@@ -51,6 +52,10 @@ export function LostJobNotice({ cause, note = "", header, onDone }) {
   const { t } = useTranslation();
   const title = t(`driver.lostJob.${cause}`);
   useAlert(title, cause !== "driver");
+  // Leaving by the tab bar also dismisses the notice, which would otherwise return at each start.
+  const navigation = useNavigation();
+  useEffect(() => navigation.addListener("blur", () => setCurrentJobId(null)), [navigation]);
+
   return (
     <Screen
       hasTabBar

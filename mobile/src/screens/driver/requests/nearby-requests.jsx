@@ -90,7 +90,7 @@ export function NearbyRequests({ vehicle }) {
   return (
     <>
       <PushBanner />
-      <LocationBanner advice={t("errors.location_required")} />
+      <LocationBanner hint={t("errors.location_required")} />
       {position ? <RequestList vehicle={vehicle} position={position} /> : <PendingState />}
     </>
   );

@@ -11,14 +11,14 @@ import { ModalSheet } from "@/components/modal-sheet";
 import { useSchemaForm } from "@/components/use-schema-form";
 import { formatPrice } from "@/i18n/format";
 
-/** `offering` is the mutation that sends a price. */
-export function OfferSheet({ request, offering, onClose }) {
+/** `offerMutation` is the mutation that sends a price. */
+export function OfferSheet({ request, offerMutation, onClose }) {
   const { t } = useTranslation();
   const form = useSchemaForm(z.object({ price: createOfferPriceSchema(request.estMid) }), {
     price: String(request.estMid)
   });
   const submitPrice = form.handleSubmit(({ price }) =>
-    offering.mutate(price, { onSuccess: onClose })
+    offerMutation.mutate(price, { onSuccess: onClose })
   );
   const { minPrice, maxPrice } = getOfferPriceRange(request.estMid);
 
@@ -33,11 +33,11 @@ export function OfferSheet({ request, offering, onClose }) {
       onClose={onClose}
       footer={
         <>
-          <ErrorBanner error={offering.error} />
+          <ErrorBanner error={offerMutation.error} />
           <Button
             label={t("offer.submit")}
             requiresNetwork
-            isBusy={offering.isPending}
+            isBusy={offerMutation.isPending}
             onPress={submitPrice}
           />
         </>

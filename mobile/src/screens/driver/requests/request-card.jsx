@@ -28,7 +28,7 @@ function OfferActions({ request, offer, vehicle }) {
   const isOffline = useIsOffline();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const withdrawal = useMutation({ mutationFn: () => withdrawOffer(request.id, vehicle.driverId) });
-  const offering = useMutation({
+  const offerMutation = useMutation({
     mutationFn: (price) =>
       sendOffer({
         request,
@@ -39,9 +39,12 @@ function OfferActions({ request, offer, vehicle }) {
       })
   });
 
+  // An offer can also arrive after its request has timed out.
+  if (offer && isSheetOpen) setIsSheetOpen(false);
+
   return (
     <>
-      {!isSheetOpen && <ErrorBanner error={offer ? withdrawal.error : offering.error} />}
+      {!isSheetOpen && <ErrorBanner error={offer ? withdrawal.error : offerMutation.error} />}
       {offer ? (
         <Banner
           tone="cyan"
@@ -56,8 +59,8 @@ function OfferActions({ request, offer, vehicle }) {
             className="flex-[3]"
             label={t("offer.atEstimate")}
             requiresNetwork
-            isBusy={offering.isPending}
-            onPress={() => offering.mutate(request.estMid)}
+            isBusy={offerMutation.isPending}
+            onPress={() => offerMutation.mutate(request.estMid)}
           />
           <Button
             isSmall
@@ -65,13 +68,17 @@ function OfferActions({ request, offer, vehicle }) {
             variant="secondary"
             label={t("offer.send")}
             requiresNetwork
-            isDisabled={offering.isPending}
+            isDisabled={offerMutation.isPending}
             onPress={() => setIsSheetOpen(true)}
           />
         </View>
       )}
       {isSheetOpen && (
-        <OfferSheet request={request} offering={offering} onClose={() => setIsSheetOpen(false)} />
+        <OfferSheet
+          request={request}
+          offerMutation={offerMutation}
+          onClose={() => setIsSheetOpen(false)}
+        />
       )}
     </>
   );

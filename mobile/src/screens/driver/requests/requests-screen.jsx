@@ -7,7 +7,7 @@ import { BrandHeader } from "@/components/brand-header";
 import { Button } from "@/components/button";
 import { ConfirmationSheet } from "@/components/confirmation-sheet";
 import { ErrorBanner } from "@/components/error-banner";
-import { useLocationRemedy } from "@/components/location-banner";
+import { useLocationRecoveryAction } from "@/components/location-banner";
 import { PendingState } from "@/components/pending-state";
 import { Screen } from "@/components/screen";
 import { StateMessage } from "@/components/state-message";
@@ -25,7 +25,7 @@ import { useProfile } from "@/state/session-store";
 function LocationSheet({ onResolved, onClose }) {
   const { t } = useTranslation();
   const problem = useLocationStore(selectLocationProblem);
-  const remedy = useLocationRemedy(problem);
+  const recoveryAction = useLocationRecoveryAction(problem);
 
   useEffect(() => subscribeToResume(locateDevice), []);
   useEffect(() => {
@@ -37,7 +37,7 @@ function LocationSheet({ onResolved, onClose }) {
     <ConfirmationSheet
       title={t("location.requiredTitle")}
       body={`${t(`location.problem.${problem}`)} ${t("errors.location_required")}`}
-      confirm={{ variant: "primary", requiresNetwork: false, ...remedy }}
+      confirm={{ variant: "primary", requiresNetwork: false, ...recoveryAction }}
       onClose={onClose}
     />
   );
@@ -48,8 +48,9 @@ export function RequestsScreen() {
   const { data: vehicle, error, retry } = useLiveDocument("vehicles", useProfile().id);
   const isOnline = useDriverStore((state) => state.isOnline);
   const activeJob = useActiveJob();
-  const toggle = useOnlineToggle();
-  const needsLocation = toggle.isError && getErrorReason(toggle.error) === "location_required";
+  const onlineMutation = useOnlineToggle();
+  const needsLocation =
+    onlineMutation.isError && getErrorReason(onlineMutation.error) === "location_required";
   const isListening = Boolean(vehicle) && isOnline && !activeJob;
 
   function renderIdleState() {
@@ -61,7 +62,7 @@ export function RequestsScreen() {
           title={t("driver.busyTitle")}
           body={t("driver.busyBody")}
         >
-          <Button label={t("profile.openJob")} onPress={() => router.navigate("/driver/job")} />
+          <Button label={t("driver.openJob")} onPress={() => router.navigate("/driver/job")} />
         </StateMessage>
       );
     }
@@ -88,8 +89,8 @@ export function RequestsScreen() {
         <Button
           label={t("driver.goOnline")}
           requiresNetwork
-          isBusy={toggle.isPending}
-          onPress={() => toggle.mutate(true)}
+          isBusy={onlineMutation.isPending}
+          onPress={() => onlineMutation.mutate(true)}
         />
       </StateMessage>
     );
@@ -102,17 +103,21 @@ export function RequestsScreen() {
       header={
         <BrandHeader>
           {vehicle ? (
-            <OnlineSwitch isOnline={isOnline} isBusy={toggle.isPending} onChange={toggle.mutate} />
+            <OnlineSwitch
+              isOnline={isOnline}
+              isBusy={onlineMutation.isPending}
+              onChange={onlineMutation.mutate}
+            />
           ) : null}
         </BrandHeader>
       }
     >
       {needsLocation ? (
-        <LocationSheet onResolved={toggle.reset} onClose={toggle.reset} />
+        <LocationSheet onResolved={onlineMutation.reset} onClose={onlineMutation.reset} />
       ) : (
         <ErrorBanner
-          error={toggle.error}
-          action={{ label: t("common.ok"), onPress: toggle.reset }}
+          error={onlineMutation.error}
+          action={{ label: t("common.ok"), onPress: onlineMutation.reset }}
         />
       )}
       {isListening ? <NearbyRequests vehicle={vehicle} /> : renderIdleState()}
