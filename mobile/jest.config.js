@@ -1,18 +1,26 @@
-// Packages that ship JSX, Flow or ES modules.
+// Packages that ship JSX, Flow or ES modules, and the parts of them that are plain CommonJS.
 const UNTRANSPILED_PACKAGES = [
   "@?react-native",
   "@?expo",
   "lucide-react-native",
   "nativewind",
+  "p-timeout",
   "standard-navigation"
 ];
+const TRANSPILED_PATHS = ["/expo-router/build/", "/lib/commonjs/.*\\.js$"];
+
+/** The tests of code that is the same on both platforms run on iOS only. */
+const PLATFORM_INDEPENDENT_TESTS = ["/src/(design|i18n|maps|realtime|state|sync)/", "app-config"];
 
 function createProject(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     rootDir: __dirname,
-    testMatch: ["**/__tests__/**/*.test.js?(x)"],
+    testMatch: [`**/__tests__/**/*.test?(.${platform}).js?(x)`],
+    testPathIgnorePatterns: platform === "android" ? PLATFORM_INDEPENDENT_TESTS : [],
+    testEnvironment: "<rootDir>/jest/environment.js",
+    testEnvironmentOptions: { platform },
     resolver: "<rootDir>/jest/resolver.js",
     moduleNameMapper: { "\\.css$": "<rootDir>/jest/stylesheet.js", "^@/(.*)$": "<rootDir>/src/$1" },
     setupFilesAfterEnv: ["<rootDir>/jest/setup.js"],
@@ -20,7 +28,10 @@ function createProject(platform) {
       "\\.[jt]sx?$": createBabelTransform(platform),
       "\\.mjs$": createBabelTransform(platform)
     },
-    transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join("|")})`]
+    transformIgnorePatterns: [
+      `/node_modules/(?!${UNTRANSPILED_PACKAGES.join("|")})`,
+      ...TRANSPILED_PATHS
+    ]
   };
 }
 
@@ -29,7 +40,8 @@ function createBabelTransform(platform) {
   return ["babel-jest", { caller, configFile: require.resolve("./babel.config.js") }];
 }
 
-// The Firebase SDK needs Node's fetch, which Expo otherwise replaces with its native module.
-process.env.EXPO_PUBLIC_USE_RN_FETCH = "1";
-
-module.exports = { projects: ["ios", "android"].map(createProject), testTimeout: 120_000 };
+module.exports = {
+  projects: ["ios", "android"].map(createProject),
+  globalSetup: require.resolve("./jest/compile-stylesheet.js"),
+  testTimeout: 120_000
+};

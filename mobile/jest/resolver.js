@@ -1,10 +1,23 @@
 const resolveWithWorklets = require("react-native-worklets/jest/resolver");
 
-const NODE_PACKAGES = /(^|node_modules\/)(@?firebase|@grpc|protobufjs)(\/|$)/;
+const FIREBASE_PACKAGES = /^@?firebase\//;
 
-/** Resolves the Firebase SDK to its Node build, which can reach the emulators from Jest. */
+/** Returns the export conditions of the CommonJS build that behaves as the phone's does. */
+function getFirebaseConditions(request) {
+  // Only this build persists to AsyncStorage.
+  if (request === "@firebase/auth") return ["react-native", "require"];
+  // WebChannel, as on a phone. The emulator sometimes corrupts the Node build's gRPC streams.
+  if (request === "@firebase/firestore") return ["browser", "require"];
+  return ["node", "require"];
+}
+
 module.exports = function resolveModule(request, options) {
-  const isNodePackage = NODE_PACKAGES.test(request) || NODE_PACKAGES.test(options.basedir);
-  const conditions = isNodePackage ? ["node", "require", "default"] : options.conditions;
+  // This entry exists only as an ES module. Its CommonJS twin has the same code and metadata.
+  if (request === "libphonenumber-js/min/es6")
+    return resolveModule("libphonenumber-js/min", options);
+
+  const conditions = FIREBASE_PACKAGES.test(request)
+    ? getFirebaseConditions(request)
+    : options.conditions;
   return resolveWithWorklets(request, { ...options, conditions });
 };

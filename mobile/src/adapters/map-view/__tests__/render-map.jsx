@@ -4,11 +4,6 @@ import NativeMapView from "react-native-maps";
 
 import { MapView } from "@/adapters/map-view/map-view";
 
-jest.mock("react-native-maps", () => {
-  require("react-native").NativeModules.RNMapsAirModule = {};
-  return jest.requireActual("react-native-maps");
-});
-
 /** The fake projection has (32, 35) at its top left corner. */
 const POINTS_PER_DEGREE = 1000;
 
