@@ -79,6 +79,8 @@ export function createUserFactory(language) {
   /** Removes what a later test's dispatcher, driver or agent would otherwise see. */
   async function removeUser(client) {
     await client.close();
+    // The emulator re-runs a closed page's listeners on every write, until the rules refuse them.
+    await adminFirestore.doc(`users/${client.id}`).update({ deletedAt: new Date() });
     const jobs = await adminFirestore.collection("jobs").where("customerId", "==", client.id).get();
     const jobPaths = jobs.docs.flatMap(({ id }) => [`jobs/${id}`, `openRequests/${id}`]);
     const paths = [

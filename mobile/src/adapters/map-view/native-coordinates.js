@@ -1,6 +1,6 @@
 export const toCoordinate = ({ lat, lng }) => ({ latitude: lat, longitude: lng });
 
-export const toPoint = ({ latitude, longitude }) => ({ lat: latitude, lng: longitude });
+const toPoint = ({ latitude, longitude }) => ({ lat: latitude, lng: longitude });
 
 export function toNativeRegion(region) {
   return { ...toCoordinate(region), latitudeDelta: region.latSpan, longitudeDelta: region.lngSpan };

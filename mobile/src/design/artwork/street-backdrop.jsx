@@ -20,8 +20,22 @@ const MAJOR_STREETS =
   "M-10 236C70 252 130 226 196 222M196-10C178 70 214 140 196 222S214 380 204 490";
 const ROUTE = "M330 184C300 182 286 200 262 202S214 208 196 222S176 268 150 290S112 316 104 340";
 
-/** A decorative street map with a route, which fades into the page background. */
-export function StreetBackdrop() {
+function Route() {
+  return (
+    <>
+      <Path d={ROUTE} fill="none" stroke={mapColors.routeGlow} strokeWidth={13} />
+      <Path d={ROUTE} fill="none" stroke={mapColors.route} strokeWidth={4} />
+      <Circle cx={104} cy={340} r={22} fill={mapColors.routeGlow} />
+      <G stroke={colors.primary} strokeWidth={3}>
+        <Circle cx={104} cy={340} r={8} fill={colors.cyan} />
+        <Circle cx={330} cy={184} r={10} fill={colors.violet} />
+      </G>
+    </>
+  );
+}
+
+/** A decorative street map, which fades into the page background. */
+export function StreetBackdrop({ hasRoute }) {
   const fadeId = useId();
   return (
     <Svg width="100%" height="100%" viewBox="0 0 390 480" preserveAspectRatio="xMidYMax slice">
@@ -37,19 +51,8 @@ export function StreetBackdrop() {
       <G fill="none" strokeLinecap="round">
         <Path d={MINOR_STREETS} stroke={mapColors.minorRoad} strokeWidth={2.5} />
         <Path d={MAJOR_STREETS} stroke={mapColors.majorRoad} strokeWidth={5} />
-        <Path d={ROUTE} stroke={mapColors.routeGlow} strokeWidth={13} />
-        <Path d={ROUTE} stroke={mapColors.route} strokeWidth={4} />
       </G>
-      <Circle cx={104} cy={340} r={22} fill={mapColors.routeGlow} />
-      <Circle cx={104} cy={340} r={8} fill={colors.cyan} stroke={colors.primary} strokeWidth={3} />
-      <Circle
-        cx={330}
-        cy={184}
-        r={10}
-        fill={colors.violet}
-        stroke={colors.primary}
-        strokeWidth={3}
-      />
+      {hasRoute ? <Route /> : null}
       <Rect width={390} height={481} fill={`url(#${fadeId})`} />
     </Svg>
   );

@@ -13,9 +13,11 @@ import { LanguageToggle } from "@/components/language-toggle";
 import { Screen } from "@/components/screen";
 import { Text } from "@/components/text";
 import { Touchable } from "@/components/touchable";
+import { useIsKeyboardVisible } from "@/components/use-is-keyboard-visible";
 import { useSchemaForm } from "@/components/use-schema-form";
 import { Logo } from "@/design/artwork/logo";
 import { StreetBackdrop } from "@/design/artwork/street-backdrop";
+import { usePageInsets } from "@/design/use-page-insets";
 import { useCodeRequest } from "@/screens/auth/use-code-request";
 
 const formSchema = z.object({ email: emailSchema });
@@ -28,6 +30,8 @@ function openCodeScreen(email) {
 
 export function SignInScreen() {
   const { t } = useTranslation();
+  const { isCompact } = usePageInsets();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const form = useSchemaForm(formSchema, { email: "" });
   const codeRequest = useCodeRequest(openCodeScreen);
   const submitEmail = form.handleSubmit(({ email }) => codeRequest.mutate(email));
@@ -42,7 +46,7 @@ export function SignInScreen() {
     <Screen
       backdrop={
         <View className="absolute h-[57%] w-full">
-          <StreetBackdrop />
+          <StreetBackdrop hasRoute={!isCompact && !isKeyboardVisible} />
         </View>
       }
       header={
