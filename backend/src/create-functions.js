@@ -15,7 +15,7 @@ const region = SERVICE_AREA.functionsRegion;
 function createCallables(adapters) {
   const optionsByRuntime = {
     signIn: { secrets: adapters.signInSecrets },
-    // The router runs in process: it is CPU-bound and takes about 225 MB.
+    // The router runs in process: it is CPU-bound and adds about 160 MiB.
     routing: { memory: "512MiB", concurrency: 4 }
   };
   return Object.fromEntries(

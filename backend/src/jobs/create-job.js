@@ -89,6 +89,7 @@ function insertJob(context, jobRef, customer, fields) {
 
 async function bookJob(adapters, caller, jobRef, { expectedPrice, ...request }) {
   validateRequest(request, adapters.clock.getTimeMs());
+  // Both run before the transaction, so that a slow route holds no lock.
   const [estimate, knownJobIds] = await Promise.all([
     estimateRequest(adapters, caller.id, request),
     readUnfinishedJobIds(adapters, caller.id)
