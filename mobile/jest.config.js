@@ -43,5 +43,7 @@ function createBabelTransform(platform) {
 module.exports = {
   projects: ["ios", "android"].map(createProject),
   globalSetup: require.resolve("./jest/compile-stylesheet.js"),
+  // All workers share one set of emulators.
+  maxWorkers: 4,
   testTimeout: 120_000
 };

@@ -33,32 +33,20 @@ export function getPointNorthOfPickup(distanceKm) {
 export const DROP = getPointNorthOfPickup(7.7);
 
 let userFactory;
-let users;
 
 beforeEach(() => {
   userFactory = devBackend.createUserFactory("en");
-  users = [];
 });
 
-afterEach(async () => {
-  // The emulator re-runs a closed connection's listeners on every write, until the rules refuse them.
-  const deletion = { deletedAt: getTimestampAgo(0) };
-  await Promise.all(users.map(({ id }) => updateDocument(`users/${id}`, deletion)));
-  await userFactory.removeAll();
-});
+afterEach(() => userFactory.removeAll());
 
-function recordUser(user) {
-  users.push(user);
-  return user;
-}
-
-export const createCustomer = (profile) => userFactory.createCustomer(profile).then(recordUser);
-export const createAgent = (profile) => userFactory.createAgent(profile).then(recordUser);
+export const createCustomer = (profile) => userFactory.createCustomer(profile);
+export const createAgent = (profile) => userFactory.createAgent(profile);
 
 /** The driver is online 2 km from the pickup. A null `position` leaves them offline. */
 export function createDriver(profile) {
   const position = getPointNorthOfPickup(2);
-  return userFactory.createDriver({ position, ...profile }).then(recordUser);
+  return userFactory.createDriver({ position, ...profile });
 }
 
 export const updateDocument = (path, fields) => adminFirestore.doc(path).update(fields);

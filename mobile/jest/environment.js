@@ -11,12 +11,19 @@ function loadDevBackend() {
   };
 }
 
+/** Firestore sends aggregate queries through XMLHttpRequest, which Node lacks. */
+function XMLHttpRequest() {
+  const { JSDOM } = require("jsdom");
+  const { window } = new JSDOM("", { url: "http://localhost" });
+  return new window.XMLHttpRequest();
+}
+
 module.exports = class AppEnvironment extends ReactNativeEnvironment {
   #timers = [];
 
   constructor(config, context) {
     super(config, context);
-    this.global.loadDevBackend = loadDevBackend;
+    Object.assign(this.global, { loadDevBackend, XMLHttpRequest });
     Object.assign(this.global.process.env, {
       // Babel inlines this variable, but does not compile expo-router.
       EXPO_OS: config.projectConfig.testEnvironmentOptions.platform,
