@@ -7,6 +7,12 @@ import { LOOPBACK_HOST, PORTS } from "../../dev/emulator-config";
 const EMULATOR_NAMES = ["auth", "firestore", "functions"];
 const SOCKET_CLOSE_DELAY_MS = 20;
 
+/** While Jest compiles a module, `fetch` cannot see an idle socket expire, and would reuse it. */
+function disableKeepAlive(response) {
+  const text = response.toString("latin1").replace(/connection: keep-alive/i, "Connection: close");
+  return Buffer.from(text, "latin1");
+}
+
 /**
  * Starts the phone's connection to the emulators, as TCP proxies on `ports` that a test can cut.
  * The result is also the app's `network` adapter.
@@ -37,7 +43,7 @@ export async function startNetworkProxy() {
     upstream.on("error", () => socket.destroy()).on("close", () => socket.end());
     upstream.on("data", (chunk) => {
       receivedByteCount += chunk.length;
-      if (!isDroppingResponses) socket.write(chunk);
+      if (!isDroppingResponses) socket.write(disableKeepAlive(chunk));
     });
   }
 
