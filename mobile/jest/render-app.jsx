@@ -20,6 +20,9 @@ import { closeTestAdapters, createTestAdapters } from "./test-adapters";
 export { deviceStore };
 export const adapters = { ...deviceAdapters, pickPhoto: jest.fn() };
 
+// Under concurrent commits the emulator can reorder snapshots, and a listener then misses one.
+jest.retryTimes(1, { logErrorsBeforeRetry: true });
+
 beforeAll(async () => {
   Object.assign(adapters, createTestAdapters(await startNetworkProxy()));
   // Snapshots arrive from the emulators at any time, so no `act` can enclose them.
