@@ -54,7 +54,7 @@ export async function eraseUserData({ firestore, auth }, userId) {
   await deleteMessages(firestore, supportThreadId);
   await getSupportThreadRef(firestore, supportThreadId).delete();
 
-  // The Auth user is deleted last, so that its owner stays signed in and can retry a failure.
+  // The Auth user is deleted last, so that `verifyCode` can find and finish a failed erasure.
   await auth.deleteUser(userId).catch(ignoreErrorCode("auth/user-not-found"));
   await userRef
     .update({ isErasurePending: FieldValue.delete() })

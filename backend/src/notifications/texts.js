@@ -68,7 +68,7 @@ const ENGLISH_TEXTS = {
   }),
   cancelledByAgent: () => ({
     title: "Support cancelled the job",
-    body: "There is no fee. Tap to see the reason."
+    body: "Tap to see the reason."
   }),
   userMessage: ({ senderName, previews }) => ({ title: senderName, body: previews.en }),
   supportRequest: ({ senderName, previews }) => ({
@@ -108,12 +108,12 @@ const ARABIC_TEXTS = {
     body: `سيتولّى ${isolateText(driverName)} طلبك بالسعر نفسه: ${formatArabicPrice(price)}.`
   }),
   jobAssigned: ({ service, price }) => ({
-    title: "الطلب من نصيبك",
-    body: `طلب ${SERVICE_NAMES.ar[service]} بسعر ${formatArabicPrice(price)}. اضغط لعرض نقطة التحميل.`
+    title: "أُسندت إليك مهمة",
+    body: `مهمة ${SERVICE_NAMES.ar[service]} بسعر ${formatArabicPrice(price)}. اضغط لعرض نقطة التحميل.`
   }),
   jobRemoved: () => ({
-    title: "تم تحويل الطلب",
-    body: "حوّل فريق الدعم الطلب إلى سائق آخر. يمكنك استقبال طلبات جديدة."
+    title: "نُقلت المهمة",
+    body: "نقل فريق الدعم المهمة إلى سائق آخر. يمكنك استقبال طلبات جديدة."
   }),
   driverEnRoute: ({ driverName }) => ({
     title: "السائق في الطريق إليك",
@@ -145,7 +145,7 @@ const ARABIC_TEXTS = {
   }),
   cancelledByAgent: () => ({
     title: "ألغى فريق الدعم الطلب",
-    body: "لا رسوم على الإلغاء. اضغط لمعرفة السبب."
+    body: "اضغط لمعرفة السبب."
   }),
   userMessage: ({ senderName, previews }) => ({ title: senderName, body: previews.ar }),
   supportRequest: ({ senderName, previews }) => ({

@@ -38,7 +38,8 @@ export async function openSupportThread(adapters, caller, { jobId }) {
       transaction.create(threadRef, { ...createEmptyThread(user, now), jobId });
       return;
     }
-    const isLinkKept = thread.jobId === jobId || (jobId === null && thread.status === "open");
+    // Only a conversation in progress keeps its job. `openedAt` is null until the user writes.
+    const isLinkKept = thread.jobId === jobId || (jobId === null && thread.openedAt !== null);
     if (!isLinkKept) transaction.update(threadRef, { jobId, updatedAt: now });
   });
   return { threadId };

@@ -23,3 +23,11 @@ test.for([
 test.for(["", "phone", "05991", "05991234567890"])("parsePhone refuses %j", (text) => {
   expect(parsePhone(text)).toBeNull();
 });
+
+test("parsePhone reads a local number with an Israeli mobile prefix as Israeli", () => {
+  expect(parsePhone("052-345-6789")).toBe("+972523456789");
+});
+
+test("parsePhone refuses a Palestinian number with an Israeli mobile prefix", () => {
+  expect(parsePhone("+970 52 345 6789")).toBeNull();
+});

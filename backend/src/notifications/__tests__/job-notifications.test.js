@@ -39,7 +39,7 @@ test("an auto-assignment reaches each party in their own language", async ({ bac
 
   expect(getTitles(pushes)).toEqual({
     [customerId]: "Your driver is confirmed",
-    [driverId]: "الطلب من نصيبك"
+    [driverId]: "أُسندت إليك مهمة"
   });
 });
 

@@ -37,12 +37,24 @@ test("openSupportThread links the job without queueing the thread", async ({ bac
 test("a null jobId keeps the link only while the thread is open", async ({ backend }) => {
   const { jobId, customerId } = await createJob(backend);
   await openThread(backend, customerId, jobId);
+  await sendSupportMessage(backend, customerId, customerId, "I need help");
 
   await openThread(backend, customerId, null);
   expect(await getThread(backend, customerId)).toMatchObject({ jobId });
 
   await closeThread(backend, customerId);
   await openThread(backend, customerId, null);
+  expect(await getThread(backend, customerId)).toMatchObject({ jobId: null });
+});
+
+test("a null jobId drops the link to a job that the user never wrote about", async ({
+  backend
+}) => {
+  const { jobId, customerId } = await createJob(backend);
+  await openThread(backend, customerId, jobId);
+
+  await openThread(backend, customerId, null);
+
   expect(await getThread(backend, customerId)).toMatchObject({ jobId: null });
 });
 
