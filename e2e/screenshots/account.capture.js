@@ -18,7 +18,7 @@ test("sign-up", async ({ openApp, capture, t }) => {
   await capture(app, "code", t("signIn.codeTitle"));
   const [{ code }] = await fetchRecords("mail", { email });
   await app.fillField(t("signIn.code"), code === "000000" ? "111111" : "000000");
-  await capture(app, "code-wrong", t("errors.wrong_code").slice(0, 12));
+  await capture(app, "code-wrong", t("errors.wrong_code"));
 
   await app.fillField(t("signIn.code"), code);
   await capture(app, "onboarding", t("onboarding.title"));

@@ -113,7 +113,7 @@ test("assigned, loaded, then cancelled by support", async ({
   await app.tapButton(t("common.back"));
   await agent.callFunction("cancelJob", { jobId, cancelNote: t("cancel.reason.road_closed") });
   await capture(app, "cancelled-by-agent", t("ended.title.agent"));
-  await app.getByRole("button", t("ended.retry").split(" · ")[0]).click();
+  await app.getByRole("button", t("ended.retry")).click();
   await app.tapButton(t("cancel.request"));
   await app.tapButton(t("cancel.confirm"));
   await capture(app, "cancelled-by-customer", t("ended.title.customer"));

@@ -10,7 +10,7 @@ const VIEWPORTS = [
   { width: 390, height: 844 }
 ];
 // Map tiles and fades give no event to wait for.
-const SETTLE_MS = 600;
+const SETTLE_MS = 400;
 const LARGE_FONT_SCALE = 1.3;
 
 const SAMPLE_TEXTS = {
@@ -46,12 +46,18 @@ function scaleFonts(scale) {
 }
 
 export const test = baseTest.extend({
-  /** Returns the app's text for a translation key, in the language being captured. */
+  /** Returns the text of a translation key in the captured language, up to any placeholder. */
   async t({ locale }, provide) {
     const texts = JSON.parse(
       readFileSync(path.join(ROOT_DIRECTORY, `mobile/src/i18n/locales/${locale}.json`))
     );
-    await provide((key) => key.split(".").reduce((group, name) => group[name], texts));
+    await provide(
+      (key) =>
+        key
+          .split(".")
+          .reduce((group, name) => group[name], texts)
+          .split("{{")[0]
+    );
   },
 
   async samples({ locale }, provide) {

@@ -5,7 +5,7 @@ import { createLatestMessagesQuery, fetchMessagesFrom, MESSAGE_PAGE_SIZE } from 
 import { listenToQuery } from "@/realtime/listeners";
 
 /** Keeps the loaded messages that are older than `latestPage`, unless a gap lies between them. */
-export function mergeLatestPage({ messages = [], hasOlder }, latestPage) {
+function mergeLatestPage({ messages = [], hasOlder }, latestPage) {
   if (latestPage.length < MESSAGE_PAGE_SIZE) return { messages: latestPage, hasOlder: false };
   const overlapIndex = messages.findIndex((message) => message.id === latestPage.at(-1).id);
   if (overlapIndex >= 0)
@@ -14,7 +14,7 @@ export function mergeLatestPage({ messages = [], hasOlder }, latestPage) {
 }
 
 /** `olderPage` starts at the oldest loaded message. */
-export function mergeOlderPage(thread, olderPage) {
+function mergeOlderPage(thread, olderPage) {
   const overlapIndex = olderPage.findIndex((message) => message.id === thread.messages.at(-1)?.id);
   if (overlapIndex === -1) return thread;
   return {

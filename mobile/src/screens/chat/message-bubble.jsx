@@ -20,7 +20,7 @@ const TICKS = {
   failed: { name: "circle-alert", color: "danger" }
 };
 
-export function getTextDirection(text) {
+function getTextDirection(text) {
   return hasArabicLetters(text.match(FIRST_LETTER)?.[0] ?? "") ? "rtl" : "ltr";
 }
 

@@ -6,7 +6,7 @@ import { getAdapters } from "@/adapters/registry";
 import { navigateWithoutDuplicate } from "@/components/navigation";
 
 /** Returns the path of the screen that a tapped push opens for `role`, or null for none. */
-export function getPushPath({ type, jobId, threadId }, role) {
+function getPushPath({ type, jobId, threadId }, role) {
   if (type === "message" && role === "agent") return `/threads/${threadId}`;
   if (type === "message") return isSupportThreadId(threadId) ? "/support" : `/chat/${threadId}`;
   if (role === "driver") return type === "request" ? "/driver" : "/driver/job";
